@@ -1,0 +1,11 @@
+import type { Coordinate } from '../geography/coordinate';
+import type { RegionKey } from './schemas';
+
+/** The name and label point of each air quality region. */
+export const REGIONS: Record<RegionKey, Coordinate & { name: string }> = {
+  north: { name: 'North', lat: 1.41803, lon: 103.82 },
+  south: { name: 'South', lat: 1.29587, lon: 103.82 },
+  east: { name: 'East', lat: 1.35735, lon: 103.94 },
+  west: { name: 'West', lat: 1.35735, lon: 103.7 },
+  central: { name: 'Central', lat: 1.35735, lon: 103.82 },
+};

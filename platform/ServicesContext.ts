@@ -1,0 +1,12 @@
+import { createContext, use } from 'react';
+import type { PlatformServices } from './services';
+
+export const ServicesContext = createContext<PlatformServices | null>(null);
+
+export function useServices(): PlatformServices {
+  const services = use(ServicesContext);
+  if (services === null) {
+    throw new Error('useServices requires a ServicesContext provider');
+  }
+  return services;
+}

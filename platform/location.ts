@@ -1,0 +1,12 @@
+import type { Coordinate } from '../core/geography/coordinate';
+import type { PermissionStatus } from './permission';
+import type { Unsubscribe } from './unsubscribe';
+
+/** Both permission methods report `denied` while the phone's location services are off. */
+export interface LocationService {
+  /** Never shows a prompt. */
+  getPermission(): Promise<PermissionStatus>;
+  requestPermission(): Promise<PermissionStatus>;
+  /** Reports the first fix and each later move. `onError` means that no further fix will come. */
+  watchPosition(onPosition: (position: Coordinate) => void, onError: (error: unknown) => void): Unsubscribe;
+}
