@@ -1,0 +1,16 @@
+// Metro resolves an imported asset to its ID in the asset registry.
+
+declare module '*.png' {
+  const assetId: number;
+  export default assetId;
+}
+
+declare module '*.pmtiles' {
+  const assetId: number;
+  export default assetId;
+}
+
+declare module '*.pbf' {
+  const assetId: number;
+  export default assetId;
+}

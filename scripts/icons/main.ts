@@ -1,0 +1,37 @@
+import { mkdir } from 'node:fs/promises';
+import path from 'node:path';
+import { APP_ICON, TRANSPARENT_APP_IMAGES } from './appDrawings';
+import { rasterizeDrawing } from './drawing';
+import { COLOR_SCHEMES, createMapDrawings } from './mapDrawings';
+
+const ASSETS_DIRECTORY = path.join(__dirname, '../../assets');
+
+const PIXEL_DENSITIES = [
+  { scale: 1, suffix: '' },
+  { scale: 2, suffix: '@2x' },
+  { scale: 3, suffix: '@3x' },
+];
+
+async function writeMapImages(): Promise<void> {
+  for (const colorScheme of COLOR_SCHEMES) {
+    const outputDirectory = path.join(ASSETS_DIRECTORY, 'map', colorScheme);
+    await mkdir(outputDirectory, { recursive: true });
+    for (const [name, drawing] of Object.entries(createMapDrawings(colorScheme))) {
+      for (const { scale, suffix } of PIXEL_DENSITIES) {
+        await rasterizeDrawing(drawing, scale).toFile(path.join(outputDirectory, `${name}${suffix}.png`));
+      }
+    }
+  }
+}
+
+async function writeAppImages(): Promise<void> {
+  const outputDirectory = path.join(ASSETS_DIRECTORY, 'app');
+  await mkdir(outputDirectory, { recursive: true });
+  // The App Store rejects an icon that has an alpha channel.
+  await rasterizeDrawing(APP_ICON, 1).removeAlpha().toFile(path.join(outputDirectory, 'icon.png'));
+  for (const { fileName, sizePx, drawing } of TRANSPARENT_APP_IMAGES) {
+    await rasterizeDrawing(drawing, sizePx / drawing.width).toFile(path.join(outputDirectory, fileName));
+  }
+}
+
+void Promise.all([writeMapImages(), writeAppImages()]);
