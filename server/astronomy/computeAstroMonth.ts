@@ -1,0 +1,7 @@
+import type { AstroMonth } from '../../core/astronomy/astroMonth';
+import { listDatesOfMonth } from '../../core/astronomy/calendar';
+import { computeDaySummary } from './computeDaySummary';
+
+export function computeAstroMonth(month: string): AstroMonth {
+  return { month, days: listDatesOfMonth(month).map(computeDaySummary) };
+}

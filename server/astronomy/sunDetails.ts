@@ -1,0 +1,60 @@
+import { Body } from 'astronomy-engine';
+import type { Period, SunDetails } from '../../core/astronomy/astroDay';
+import { SECOND_MS } from '../../core/time/durations';
+import { addDays, formatTimestamp } from '../../core/time/singaporeTime';
+import { getHorizontalPosition } from './ephemeris';
+import { findSolarNoonMs, findSunAltitudeMs, findSunriseMs, findSunsetMs } from './sunTimes';
+import { computeTrack } from './track';
+
+// Blue hour lies between `civil` and `goldenHourMin`.
+const SUN_ALTITUDES_DEGREES = {
+  astronomical: -18,
+  nautical: -12,
+  civil: -6,
+  goldenHourMin: -4,
+  goldenHourMax: 6,
+};
+
+function findPeriodAbove(date: string, altitudeDegrees: number): Period {
+  return {
+    start: formatTimestamp(findSunAltitudeMs(date, 'rising', altitudeDegrees)),
+    end: formatTimestamp(findSunAltitudeMs(date, 'setting', altitudeDegrees)),
+  };
+}
+
+function getDayLengthSeconds(date: string): number {
+  return Math.round((findSunsetMs(date) - findSunriseMs(date)) / SECOND_MS);
+}
+
+export function computeSunDetails(date: string): SunDetails {
+  const astronomical = findPeriodAbove(date, SUN_ALTITUDES_DEGREES.astronomical);
+  const nautical = findPeriodAbove(date, SUN_ALTITUDES_DEGREES.nautical);
+  const civil = findPeriodAbove(date, SUN_ALTITUDES_DEGREES.civil);
+  const goldenHourMin = findPeriodAbove(date, SUN_ALTITUDES_DEGREES.goldenHourMin);
+  const goldenHourMax = findPeriodAbove(date, SUN_ALTITUDES_DEGREES.goldenHourMax);
+  const dayLengthSeconds = getDayLengthSeconds(date);
+
+  return {
+    solarNoon: formatTimestamp(findSolarNoonMs(date)),
+    civilDawn: civil.start,
+    civilDusk: civil.end,
+    nauticalDawn: nautical.start,
+    nauticalDusk: nautical.end,
+    astronomicalDawn: astronomical.start,
+    astronomicalDusk: astronomical.end,
+    goldenHour: {
+      morning: { start: goldenHourMin.start, end: goldenHourMax.start },
+      evening: { start: goldenHourMax.end, end: goldenHourMin.end },
+    },
+    blueHour: {
+      morning: { start: civil.start, end: goldenHourMin.start },
+      evening: { start: goldenHourMin.end, end: civil.end },
+    },
+    sunriseAzimuthDegrees: getHorizontalPosition(Body.Sun, findSunriseMs(date)).azimuthDegrees,
+    sunsetAzimuthDegrees: getHorizontalPosition(Body.Sun, findSunsetMs(date)).azimuthDegrees,
+    dayLengthSeconds,
+    dayLengthChangeSeconds: dayLengthSeconds - getDayLengthSeconds(addDays(date, -1)),
+    nextSunrise: formatTimestamp(findSunriseMs(addDays(date, 1))),
+    sunTrack: computeTrack(Body.Sun, date),
+  };
+}
