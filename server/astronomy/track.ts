@@ -3,7 +3,7 @@ import { HOURLY_SAMPLE_COUNT, type Track } from '../../core/astronomy/astroDay';
 import { normalizeDegrees } from '../../core/geography/angles';
 import { HOUR_MS } from '../../core/time/durations';
 import { getStartOfDayMs } from '../../core/time/singaporeTime';
-import { DEGREES_PER_HOUR, getEquatorialCoordinates } from './ephemeris';
+import { DEGREES_PER_HOUR, getEquatorialCoordinates, OBSERVER } from './ephemeris';
 import { roundToDecimals } from './roundToDecimals';
 
 /** Returns `getValue` at each hour of `date`, from 00:00 to 24:00, rounded to `decimalCount` decimals. */
@@ -19,7 +19,8 @@ export function sampleHourlyValues(
 }
 
 function getHourAngleDegrees(body: Body, time: Date): number {
-  return normalizeDegrees((SiderealTime(time) - getEquatorialCoordinates(body, time).ra) * DEGREES_PER_HOUR);
+  const greenwichHourAngleHours = SiderealTime(time) - getEquatorialCoordinates(body, time).ra;
+  return normalizeDegrees(greenwichHourAngleHours * DEGREES_PER_HOUR + OBSERVER.longitude);
 }
 
 export function computeTrack(body: Body, date: string): Track {
