@@ -1,0 +1,43 @@
+import type { Coordinate } from '../../../core/geography/coordinate';
+import { isNightTime } from '../../../core/weather/conditions';
+import { calculateMean, roundToTenth } from './arithmetic';
+import { convertToRainRateMmPerHour, type RainField, sampleNearbyLevels } from './rainModel';
+
+interface Outlook {
+  nowcastText: string;
+  wmoCode: number;
+}
+
+/** In descending order of rain rate. */
+const RAIN_OUTLOOKS = [
+  { minimumRateMmPerHour: 14, nowcastText: 'Heavy Thundery Showers', wmoCode: 95 },
+  { minimumRateMmPerHour: 5, nowcastText: 'Thundery Showers', wmoCode: 95 },
+  { minimumRateMmPerHour: 1.5, nowcastText: 'Showers', wmoCode: 81 },
+  { minimumRateMmPerHour: 0.7, nowcastText: 'Light Showers', wmoCode: 80 },
+  { minimumRateMmPerHour: 0.1, nowcastText: 'Light Rain', wmoCode: 61 },
+];
+
+const TRACE_RATE_MM_PER_HOUR = 0.3;
+
+/** Returns the mean rain rate near `coordinate` over `rainFields`. A trace counts as 0. */
+export function forecastRainRateMmPerHour(rainFields: RainField[], coordinate: Coordinate): number {
+  const levels = rainFields.flatMap((rainField) => sampleNearbyLevels(rainField, coordinate));
+  const rateMmPerHour = calculateMean(levels.map(convertToRainRateMmPerHour));
+  return rateMmPerHour < TRACE_RATE_MM_PER_HOUR ? 0 : roundToTenth(rateMmPerHour);
+}
+
+export function getOutlook(rainRateMmPerHour: number, cloudCover: number, timeMs: number): Outlook {
+  const rainOutlook = RAIN_OUTLOOKS.find(
+    ({ minimumRateMmPerHour }) => rainRateMmPerHour >= minimumRateMmPerHour,
+  );
+  if (rainOutlook !== undefined) {
+    return rainOutlook;
+  }
+  if (cloudCover >= 0.65) {
+    return { nowcastText: 'Cloudy', wmoCode: 3 };
+  }
+  const suffix = isNightTime(timeMs) ? '(Night)' : '(Day)';
+  return cloudCover >= 0.25
+    ? { nowcastText: `Partly Cloudy ${suffix}`, wmoCode: 2 }
+    : { nowcastText: `Fair ${suffix}`, wmoCode: 1 };
+}
