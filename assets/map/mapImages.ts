@@ -16,6 +16,7 @@ import regionCardNormalDark from './dark/region-card-normal.png';
 import regionCardWarningDark from './dark/region-card-warning.png';
 import showersNightDark from './dark/showers-night.png';
 import showersDark from './dark/showers.png';
+import stationBubbleDark from './dark/station-bubble.png';
 import thunderstormDark from './dark/thunderstorm.png';
 import unknownDark from './dark/unknown.png';
 import windArrowDark from './dark/wind-arrow.png';
@@ -37,6 +38,7 @@ import regionCardNormalLight from './light/region-card-normal.png';
 import regionCardWarningLight from './light/region-card-warning.png';
 import showersNightLight from './light/showers-night.png';
 import showersLight from './light/showers.png';
+import stationBubbleLight from './light/station-bubble.png';
 import thunderstormLight from './light/thunderstorm.png';
 import unknownLight from './light/unknown.png';
 import windArrowLight from './light/wind-arrow.png';
@@ -44,6 +46,7 @@ import windyLight from './light/windy.png';
 
 export type MapImageName =
   | (typeof CONDITION_ICON_NAMES)[number]
+  | 'stationBubble'
   | 'windArrow'
   | 'bookmarkPin'
   | 'regionCardNormal'
@@ -69,6 +72,7 @@ export const MAP_IMAGES: Record<'light' | 'dark', Record<MapImageName, number>> 
     rain: rainLight,
     heavyRain: heavyRainLight,
     thunderstorm: thunderstormLight,
+    stationBubble: stationBubbleLight,
     windArrow: windArrowLight,
     bookmarkPin: bookmarkPinLight,
     regionCardNormal: regionCardNormalLight,
@@ -92,6 +96,7 @@ export const MAP_IMAGES: Record<'light' | 'dark', Record<MapImageName, number>> 
     rain: rainDark,
     heavyRain: heavyRainDark,
     thunderstorm: thunderstormDark,
+    stationBubble: stationBubbleDark,
     windArrow: windArrowDark,
     bookmarkPin: bookmarkPinDark,
     regionCardNormal: regionCardNormalDark,

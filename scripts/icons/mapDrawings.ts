@@ -6,8 +6,8 @@ export const COLOR_SCHEMES = ['light', 'dark'] as const;
 type ColorScheme = (typeof COLOR_SCHEMES)[number];
 
 const COLORS = {
-  light: { halo: '#FFFFFF', arrow: '#0E6B93', pin: '#0E6B93', card: '#FDFBF7', shadow: '#0C2547' },
-  dark: { halo: '#0A1936', arrow: '#8FDCF5', pin: '#147CAB', card: '#1B3258', shadow: '#000000' },
+  light: { halo: '#FFFFFF', arrow: '#0E6B93', pin: '#0E6B93', surface: '#FDFBF7', shadow: '#0C2547' },
+  dark: { halo: '#0A1936', arrow: '#8FDCF5', pin: '#147CAB', surface: '#1B3258', shadow: '#000000' },
 };
 const WARNING_CARD_COLOR = '#F7C948';
 const DANGER_CARD_COLOR = '#C43F3B';
@@ -32,11 +32,26 @@ function drawCondition(iconName: ConditionIconName, colorScheme: ColorScheme): D
   return { width: 28, height: 28, content };
 }
 
-function drawWindArrow(colorScheme: ColorScheme): Drawing {
+/** A disc in a margin of 2 that holds its shadow. The shadow has no offset, so the image can be rotated. */
+function drawDisc(diameter: number, colorScheme: ColorScheme): Drawing {
+  const { surface, shadow } = COLORS[colorScheme];
+  const size = diameter + 4;
+  const center = size / 2;
+  const radius = diameter / 2;
   const content = `
-    <path d="M9 15.5V2.5M4.25 7.25L9 2.5L13.75 7.25" fill="none" stroke="${COLORS[colorScheme].arrow}"
+    <filter id="blur"><feGaussianBlur stdDeviation="0.8"/></filter>
+    <circle cx="${center}" cy="${center}" r="${radius + 0.2}" fill="${shadow}" opacity="0.36" filter="url(#blur)"/>
+    <circle cx="${center}" cy="${center}" r="${radius}" fill="${surface}"/>
+    <circle cx="${center}" cy="${center}" r="${radius - 0.5}" fill="none" stroke="#FFFFFF" stroke-opacity="0.25"/>`;
+  return { width: size, height: size, content };
+}
+
+function drawWindArrow(colorScheme: ColorScheme): Drawing {
+  const disc = drawDisc(28, colorScheme);
+  const arrow = `
+    <path d="M16 22.5V9.5M11.25 14.25L16 9.5L20.75 14.25" fill="none" stroke="${COLORS[colorScheme].arrow}"
       stroke-width="2" stroke-linecap="round" stroke-linejoin="round"/>`;
-  return { width: 18, height: 18, content };
+  return { ...disc, content: disc.content + arrow };
 }
 
 /** The tip touches the bottom edge, for `icon-anchor: bottom`. */
@@ -76,9 +91,10 @@ export function createMapDrawings(colorScheme: ColorScheme): Record<string, Draw
   );
   return {
     ...Object.fromEntries(conditionDrawings),
+    'station-bubble': drawDisc(30, colorScheme),
     'wind-arrow': drawWindArrow(colorScheme),
     'bookmark-pin': drawBookmarkPin(colorScheme),
-    'region-card-normal': drawRegionCard(COLORS[colorScheme].card, colorScheme),
+    'region-card-normal': drawRegionCard(COLORS[colorScheme].surface, colorScheme),
     'region-card-warning': drawRegionCard(WARNING_CARD_COLOR, colorScheme),
     'region-card-danger': drawRegionCard(DANGER_CARD_COLOR, colorScheme),
   };
