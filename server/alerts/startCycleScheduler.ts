@@ -1,0 +1,54 @@
+import type { FastifyBaseLogger } from 'fastify';
+import { Logger, parseCronItems, run, type Task } from 'graphile-worker';
+import { z } from 'zod';
+import { CYCLE_INTERVAL_MS } from '../../core/alerts/cycle';
+import { MINUTE_MS } from '../../core/time/durations';
+
+export const CYCLE_TASK_NAME = 'runAlertCycle';
+
+const cronPayloadSchema = z.object({ _cron: z.object({ ts: z.iso.datetime() }) });
+
+const LOG_METHODS = { error: 'error', warning: 'warn', info: 'debug', debug: 'trace' } as const;
+
+interface CycleSchedulerOptions {
+  databaseUrl: string;
+  runAlertCycle(cycleTimeMs: number, signal: AbortSignal): Promise<unknown>;
+  logger: FastifyBaseLogger;
+}
+
+export interface CycleScheduler {
+  /** Aborts a running cycle, and waits until its current batch is sent. */
+  stop(): Promise<void>;
+}
+
+/** Of all the schedulers on one database, exactly one runs each cycle. */
+export function startCycleScheduler({
+  databaseUrl,
+  runAlertCycle,
+  logger,
+}: CycleSchedulerOptions): Promise<CycleScheduler> {
+  const runCycleTask: Task = async (payload, { abortSignal }) => {
+    const cycleTimeMs = Date.parse(cronPayloadSchema.parse(payload)._cron.ts);
+    if (Date.now() >= cycleTimeMs + CYCLE_INTERVAL_MS) {
+      logger.warn({ cycleTimeMs }, 'Skipped an alert cycle because the next one is already due');
+      return;
+    }
+    await runAlertCycle(cycleTimeMs, abortSignal);
+  };
+
+  return run({
+    connectionString: databaseUrl,
+    taskList: { [CYCLE_TASK_NAME]: runCycleTask },
+    parsedCronItems: parseCronItems([
+      {
+        task: CYCLE_TASK_NAME,
+        match: `*/${CYCLE_INTERVAL_MS / MINUTE_MS} * * * *`,
+        // The backfill runs a cycle that became due during a restart.
+        options: { maxAttempts: 1, backfillPeriod: CYCLE_INTERVAL_MS },
+      },
+    ]),
+    noHandleSignals: true,
+    gracefulShutdownAbortTimeout: 0,
+    logger: new Logger(() => (level, message) => logger[LOG_METHODS[level]](message)),
+  });
+}

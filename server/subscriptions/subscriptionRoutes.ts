@@ -1,0 +1,73 @@
+import createError from '@fastify/error';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { subscriptionSchema, type SubscriptionStatus } from '../../core/alerts/subscription';
+import type { Clock } from '../../core/time/clock';
+import { getAlertConditions } from '../alerts/alertConditions';
+import type { Database } from '../database/createDatabase';
+import type { WeatherSources } from '../feed/weatherFeed';
+import { parseRequestInput } from '../http/parseRequestInput';
+import type { ServerLimits } from '../limits';
+import { authorizeInstall, readSecretHash, UnauthorizedError } from './authorization';
+import { findBookmarks, type StoredBookmark } from './bookmarkRepository';
+import { createWriteLimitHook } from './createWriteLimitHook';
+import { deleteInstall } from './installRepository';
+import { saveSubscription } from './saveSubscription';
+
+const SubscriptionNotFoundError = createError(
+  'SUBSCRIPTION_NOT_FOUND',
+  'No subscription has this installId',
+  404,
+);
+
+const pathParametersSchema = subscriptionSchema.pick({ installId: true });
+
+interface SubscriptionRoutesOptions {
+  database: Database;
+  sources: WeatherSources;
+  clock: Clock;
+  limits: ServerLimits;
+}
+
+function createStatus(bookmarks: StoredBookmark[]): SubscriptionStatus {
+  return { bookmarks: bookmarks.map(({ id, alertState }) => ({ id, rainState: alertState.rainState })) };
+}
+
+export async function subscriptionRoutes(
+  app: FastifyInstance,
+  { database, sources, clock, limits }: SubscriptionRoutesOptions,
+): Promise<void> {
+  const writeOptions = { onRequest: await createWriteLimitHook(app, limits) };
+
+  function findInstallKey(request: FastifyRequest): Promise<number | undefined> {
+    const secretHash = readSecretHash(request);
+    const { installId } = parseRequestInput(pathParametersSchema, request.params);
+    return authorizeInstall(database, installId, secretHash);
+  }
+
+  app.put('/v1/subscription', writeOptions, async (request) => {
+    const secretHash = readSecretHash(request);
+    const subscription = parseRequestInput(subscriptionSchema, request.body);
+    const { rainData } = getAlertConditions(sources, clock.getNowMs());
+    const bookmarks = await saveSubscription(database, { subscription, secretHash, rainData });
+    if (bookmarks === undefined) {
+      throw new UnauthorizedError();
+    }
+    return createStatus(bookmarks);
+  });
+
+  app.get('/v1/subscription/:installId', async (request) => {
+    const key = await findInstallKey(request);
+    if (key === undefined) {
+      throw new SubscriptionNotFoundError();
+    }
+    return createStatus(await findBookmarks(database, { firstKey: key, lastKey: key }));
+  });
+
+  app.delete('/v1/subscription/:installId', writeOptions, async (request, reply) => {
+    const key = await findInstallKey(request);
+    if (key !== undefined) {
+      await deleteInstall(database, key);
+    }
+    return reply.code(204).send();
+  });
+}
