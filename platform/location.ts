@@ -7,6 +7,8 @@ export interface LocationService {
   /** Never shows a prompt. */
   getPermission(): Promise<PermissionStatus>;
   requestPermission(): Promise<PermissionStatus>;
-  /** Reports the first fix and each later move. `onError` means that no further fix will come. */
+  /** It may never settle while there is no signal. */
+  getPosition(): Promise<Coordinate>;
+  /** Reports each move. `onError` means that no further fix will come. */
   watchPosition(onPosition: (position: Coordinate) => void, onError: (error: unknown) => void): Unsubscribe;
 }

@@ -8,8 +8,8 @@ export interface KeyValueStorage {
 /** A directory of downloaded files. The system may purge any of them at any time. */
 export interface FileCache {
   listFileNames(): Promise<string[]>;
-  /** Rejects, and leaves no partial file, when the download or the write fails. */
-  downloadFile(url: string, fileName: string): Promise<void>;
+  /** A failed write leaves no file under `fileName`. */
+  writeFile(fileName: string, bytes: Uint8Array): Promise<void>;
   deleteFile(fileName: string): Promise<void>;
   /** The URI is valid for this launch only: iOS moves the app's container. */
   getFileUri(fileName: string): string;

@@ -1,0 +1,36 @@
+import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { Coordinate } from '../../core/geography/coordinate';
+import { isInSingapore } from '../../core/geography/singapore';
+import { getCurrentLocation, type NamedLocation } from '../../core/location/currentLocation';
+import { selectBookmarks } from '../bookmarks/bookmarksSlice';
+import type { RootState } from '../rootReducer';
+
+/** The last GPS fix. It is null without permission, and while the phone is outside Singapore. */
+export const gpsPositionSlice = createSlice({
+  name: 'gpsPosition',
+  initialState: (): Coordinate | null => null,
+  reducers: {
+    positionReceived: (_position, { payload }: PayloadAction<Coordinate>) =>
+      isInSingapore(payload) ? payload : null,
+    positionCleared: () => null,
+  },
+});
+
+/** The location chip that Weather Today and Forecast share. */
+export const selectedLocationSlice = createSlice({
+  name: 'selectedLocationId',
+  initialState: (): string | null => null,
+  reducers: {
+    locationSelected: (_locationId, action: PayloadAction<string>) => action.payload,
+  },
+});
+
+export const { positionReceived, positionCleared } = gpsPositionSlice.actions;
+export const { locationSelected } = selectedLocationSlice.actions;
+
+export const selectGpsPosition = (state: RootState): Coordinate | null => state.cache.gpsPosition;
+
+export const selectCurrentLocation = createSelector([selectGpsPosition, selectBookmarks], getCurrentLocation);
+
+export const selectSelectedLocation = (state: RootState): NamedLocation =>
+  selectBookmarks(state).find(({ id }) => id === state.selectedLocationId) ?? selectCurrentLocation(state);

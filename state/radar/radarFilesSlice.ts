@@ -1,0 +1,30 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { RadarFrame } from '../../core/weather/schemas';
+
+interface RadarFilesState {
+  /** The radar images on disk. Only names are held, because the directory moves between launches. */
+  fileNames: string[];
+  isSyncing: boolean;
+}
+
+const initialState: RadarFilesState = { fileNames: [], isSyncing: false };
+
+export const radarFilesSlice = createSlice({
+  name: 'radarFiles',
+  initialState,
+  reducers: {
+    radarSyncStarted: (state) => ({ ...state, isSyncing: true }),
+    radarSyncFinished: (state) => ({ ...state, isSyncing: false }),
+    radarFilesListed: (state, action: PayloadAction<string[]>) => ({ ...state, fileNames: action.payload }),
+    radarFileSaved(state, action: PayloadAction<string>) {
+      state.fileNames.push(action.payload);
+    },
+  },
+});
+
+export const { radarSyncStarted, radarSyncFinished, radarFilesListed, radarFileSaved } =
+  radarFilesSlice.actions;
+
+export function getRadarFileName({ imageUri }: RadarFrame): string {
+  return imageUri.slice(imageUri.lastIndexOf('/') + 1);
+}
