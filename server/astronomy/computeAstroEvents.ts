@@ -13,7 +13,7 @@ import { findSunriseMs, findSunsetMs } from './sunTimes';
 import { listTides } from './tides';
 
 // A phone filters one response for 8 dates. The ranges exceed that by a lunar cycle, or by the longest gap
-// in the tide table: 24 days between very low tides and 266 between very high tides.
+// in the tide table: 26 days between very low tides and 295 between very high tides.
 const RANGES_DAYS = {
   principalPhases: 40,
   veryLowTides: 60,
@@ -28,14 +28,14 @@ function isInDaylight(timeMs: number): boolean {
 }
 
 function listVeryLowTides(date: string): VeryLowTide[] {
-  return listTides(getDateInterval(date, RANGES_DAYS.veryLowTides))
-    .filter(({ height }) => height <= VERY_LOW_TIDE_METERS)
-    .map((tide) => ({ ...tide, isDaylight: isInDaylight(Date.parse(tide.time)) }));
+  const interval = getDateInterval(date, RANGES_DAYS.veryLowTides);
+  const tides = listTides(interval, (heightMeters) => heightMeters <= VERY_LOW_TIDE_METERS);
+  return tides.map((tide) => ({ ...tide, isDaylight: isInDaylight(Date.parse(tide.time)) }));
 }
 
 function listVeryHighTides(date: string): Tide[] {
-  const tides = listTides(getDateInterval(date, RANGES_DAYS.veryHighTides));
-  return tides.filter(({ height }) => height >= VERY_HIGH_TIDE_METERS);
+  const interval = getDateInterval(date, RANGES_DAYS.veryHighTides);
+  return listTides(interval, (heightMeters) => heightMeters >= VERY_HIGH_TIDE_METERS);
 }
 
 function listSkyEvents(date: string): SkyEvent[] {

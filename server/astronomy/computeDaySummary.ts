@@ -4,7 +4,7 @@ import { isDateInRange, TIDE_DATE_RANGE } from '../../core/astronomy/dateRange';
 import { HOUR_MS } from '../../core/time/durations';
 import { formatTimestamp, getStartOfDayMs } from '../../core/time/singaporeTime';
 import { getDateInterval } from './interval';
-import { getMoonIllumination, ILLUMINATION_DECIMAL_COUNT } from './moonDetails';
+import { getMoonIllumination } from './moonDetails';
 import { getMoonPhaseName } from './moonPhases';
 import { roundToDecimals } from './roundToDecimals';
 import { findSunriseMs, findSunsetMs } from './sunTimes';
@@ -19,7 +19,7 @@ export function computeDaySummary(date: string): AstroDaySummary {
     sunrise: formatTimestamp(findSunriseMs(date)),
     sunset: formatTimestamp(findSunsetMs(date)),
     moonPhase: roundToDecimals(moonPhaseDegrees / 360, 5),
-    moonIllumination: roundToDecimals(getMoonIllumination(noon), ILLUMINATION_DECIMAL_COUNT),
+    moonIllumination: getMoonIllumination(noon),
     moonPhaseName: getMoonPhaseName(date),
     tides: listTides(getDateInterval(date)),
     tideCycle: isDateInRange(date, TIDE_DATE_RANGE) ? getTideCycle(moonPhaseDegrees) : null,

@@ -4,67 +4,56 @@ import { DAY_MS, MINUTE_MS } from '../../core/time/durations';
 import { formatTimestamp } from '../../core/time/singaporeTime';
 import { getShadowCoverage } from './earthShadow';
 import { convertToMs, findHorizonCrossingMs } from './ephemeris';
-import { clampToInterval, formatInterval, type Interval } from './interval';
+import { clampToInterval, formatInterval, intersectIntervals, type Interval } from './interval';
 import { roundToDecimals } from './roundToDecimals';
 import { findVisibleInterval } from './visibleInterval';
 
 // The eye detects no shading until the penumbra covers about this fraction of the moon's diameter.
 const MIN_PERCEPTIBLE_PENUMBRAL_MAGNITUDE = 0.7;
 
-interface VisiblePhase extends Interval {
-  isInProgressAtRise: boolean;
-  isInProgressAtSet: boolean;
+/** The interval is empty for a phase that does not occur, whose `semiDurationMinutes` is 0. */
+function getPhaseInterval(peakMs: number, semiDurationMinutes: number): Interval {
+  const semiDurationMs = semiDurationMinutes * MINUTE_MS;
+  return { startMs: peakMs - semiDurationMs, endMs: peakMs + semiDurationMs };
 }
 
-/** Returns null when the phase is below the horizon or does not occur (`semiDurationMinutes` is 0). */
-function findVisiblePhase(peakMs: number, semiDurationMinutes: number): VisiblePhase | null {
-  const startMs = peakMs - semiDurationMinutes * MINUTE_MS;
-  const endMs = peakMs + semiDurationMinutes * MINUTE_MS;
-  const visibleInterval = findVisibleInterval({ startMs, endMs }, (direction, interval) =>
-    findHorizonCrossingMs(Body.Moon, direction, interval),
-  );
-  if (visibleInterval === null) {
-    return null;
-  }
-  return {
-    ...visibleInterval,
-    isInProgressAtRise: visibleInterval.startMs > startMs,
-    isInProgressAtSet: visibleInterval.endMs < endMs,
-  };
-}
-
-function getKind(partialPhase: VisiblePhase | null, totalPhase: VisiblePhase | null): Eclipse['kind'] {
-  if (totalPhase !== null) {
+function getKind(partialInterval: Interval | null, totalInterval: Interval | null): Eclipse['kind'] {
+  if (totalInterval !== null) {
     return 'total';
   }
-  return partialPhase === null ? 'penumbral' : 'partial';
+  return partialInterval === null ? 'penumbral' : 'partial';
 }
 
 /** Returns null when no perceptible part of `eclipse` is above the horizon. */
 function describeVisiblePart(eclipse: LunarEclipseInfo): Eclipse | null {
   const peakMs = convertToMs(eclipse.peak);
-  const totalPhase = findVisiblePhase(peakMs, eclipse.sd_total);
-  const partialPhase = findVisiblePhase(peakMs, eclipse.sd_partial);
-  const mainPhase = partialPhase ?? findVisiblePhase(peakMs, eclipse.sd_penum);
-  if (mainPhase === null) {
+  const penumbralInterval = getPhaseInterval(peakMs, eclipse.sd_penum);
+  const visibleInterval = findVisibleInterval(penumbralInterval, (direction, interval) =>
+    findHorizonCrossingMs(Body.Moon, direction, interval),
+  );
+  if (visibleInterval === null) {
     return null;
   }
 
-  const visiblePeakMs = clampToInterval(peakMs, mainPhase);
+  const visiblePeakMs = clampToInterval(peakMs, visibleInterval);
   const { umbralObscuration, penumbralMagnitude } = getShadowCoverage(visiblePeakMs);
   if (penumbralMagnitude < MIN_PERCEPTIBLE_PENUMBRAL_MAGNITUDE) {
     return null;
   }
 
+  const umbralInterval = getPhaseInterval(peakMs, eclipse.sd_partial);
+  const totalInterval = intersectIntervals(getPhaseInterval(peakMs, eclipse.sd_total), visibleInterval);
+  const partialInterval = intersectIntervals(umbralInterval, visibleInterval);
+  const mainPhaseInterval = partialInterval === null ? penumbralInterval : umbralInterval;
   return {
     type: 'lunarEclipse',
-    kind: getKind(partialPhase, totalPhase),
+    kind: getKind(partialInterval, totalInterval),
     time: formatTimestamp(visiblePeakMs),
-    visiblePeriod: formatInterval(mainPhase),
-    centralPeriod: totalPhase === null ? null : formatInterval(totalPhase),
+    visiblePeriod: formatInterval(partialInterval ?? visibleInterval),
+    centralPeriod: totalInterval === null ? null : formatInterval(totalInterval),
     obscuration: roundToDecimals(umbralObscuration, 3),
-    isInProgressAtRise: mainPhase.isInProgressAtRise,
-    isInProgressAtSet: mainPhase.isInProgressAtSet,
+    isInProgressAtRise: visibleInterval.startMs > mainPhaseInterval.startMs,
+    isInProgressAtSet: visibleInterval.endMs < mainPhaseInterval.endMs,
   };
 }
 

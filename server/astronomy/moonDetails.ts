@@ -12,29 +12,39 @@ import {
 import type { MoonDetails } from '../../core/astronomy/astroDay';
 import { getGreatCircleArc } from '../../core/astronomy/greatCircle';
 import { formatTimestamp, getStartOfDayMs } from '../../core/time/singaporeTime';
-import {
-  DEGREES_PER_HOUR,
-  type Direction,
-  findHorizonCrossingMs,
-  getEquatorialCoordinates,
-} from './ephemeris';
+import { DEGREES_PER_HOUR, type Direction, findHorizonCrossingMs } from './ephemeris';
 import { getDateInterval } from './interval';
 import { findPhaseMs, FULL_MOON_DEGREES, NEW_MOON_DEGREES } from './moonPhases';
-import { computeTrack, sampleHourlyValues } from './track';
-
-export const ILLUMINATION_DECIMAL_COUNT = 4;
+import { roundToDecimals } from './roundToDecimals';
+import { createTrack, type PositionSample, samplePositions } from './track';
 
 export function getMoonIllumination(time: Date): number {
-  return Illumination(Body.Moon, time).phase_fraction;
+  return roundToDecimals(Illumination(Body.Moon, time).phase_fraction, 4);
 }
 
-function getAxisPositionAngleDegrees(time: Date): number {
-  const moon = getEquatorialCoordinates(Body.Moon, time);
+function getAxisPositionAngleDegrees({
+  time,
+  rightAscensionDegrees,
+  declinationDegrees,
+}: PositionSample): number {
   const pole = EquatorFromVector(RotateVector(Rotation_EQJ_EQD(time), RotationAxis(Body.Moon, time).north));
   return getGreatCircleArc(
-    { lat: moon.dec, lon: moon.ra * DEGREES_PER_HOUR },
+    { lat: declinationDegrees, lon: rightAscensionDegrees },
     { lat: pole.dec, lon: pole.ra * DEGREES_PER_HOUR },
   ).bearingDegrees;
+}
+
+function computeMoonTrack(date: string): MoonDetails['moonTrack'] {
+  const samples = samplePositions(Body.Moon, date);
+  return {
+    ...createTrack(samples),
+    phaseDegrees: samples.map(({ time }) => roundToDecimals(MoonPhase(time), 2)),
+    illumination: samples.map(({ time }) => getMoonIllumination(time)),
+    distanceKm: samples.map(({ time }) => Math.round(GeoMoon(time).Length() * KM_PER_AU)),
+    axisPositionAngleDegrees: samples.map((sample) =>
+      roundToDecimals(getAxisPositionAngleDegrees(sample), 1),
+    ),
+  };
 }
 
 function findCrossingTimestamp(date: string, direction: Direction): string | null {
@@ -50,12 +60,6 @@ export function computeMoonDetails(date: string): MoonDetails {
     previousNewMoon: formatTimestamp(findPhaseMs(NEW_MOON_DEGREES, 'previous', startMs)),
     nextNewMoon: formatTimestamp(findPhaseMs(NEW_MOON_DEGREES, 'next', startMs)),
     nextFullMoon: formatTimestamp(findPhaseMs(FULL_MOON_DEGREES, 'next', startMs)),
-    moonTrack: {
-      ...computeTrack(Body.Moon, date),
-      phaseDegrees: sampleHourlyValues(date, 2, MoonPhase),
-      illumination: sampleHourlyValues(date, ILLUMINATION_DECIMAL_COUNT, getMoonIllumination),
-      distanceKm: sampleHourlyValues(date, 0, (time) => GeoMoon(time).Length() * KM_PER_AU),
-      axisPositionAngleDegrees: sampleHourlyValues(date, 1, getAxisPositionAngleDegrees),
-    },
+    moonTrack: computeMoonTrack(date),
   };
 }

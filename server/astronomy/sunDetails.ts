@@ -4,7 +4,7 @@ import { SECOND_MS } from '../../core/time/durations';
 import { addDays, formatTimestamp } from '../../core/time/singaporeTime';
 import { getHorizontalPosition } from './ephemeris';
 import { findSolarNoonMs, findSunAltitudeMs, findSunriseMs, findSunsetMs } from './sunTimes';
-import { computeTrack } from './track';
+import { createTrack, samplePositions } from './track';
 
 // Blue hour lies between `civil` and `goldenHourMin`.
 const SUN_ALTITUDES_DEGREES = {
@@ -55,6 +55,6 @@ export function computeSunDetails(date: string): SunDetails {
     dayLengthSeconds,
     dayLengthChangeSeconds: dayLengthSeconds - getDayLengthSeconds(addDays(date, -1)),
     nextSunrise: formatTimestamp(findSunriseMs(addDays(date, 1))),
-    sunTrack: computeTrack(Body.Sun, date),
+    sunTrack: createTrack(samplePositions(Body.Sun, date)),
   };
 }

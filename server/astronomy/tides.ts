@@ -35,21 +35,22 @@ function findFirstIndexFrom(startMs: number): number {
   return EXTREMES.findIndex(({ timeMs }) => timeMs >= startMs);
 }
 
-function sliceTides(startIndex: number, endIndex: number): Tide[] {
-  return EXTREMES.slice(startIndex, endIndex).map(({ timeMs, height, type }) => ({
-    time: formatTimestamp(timeMs),
-    height,
-    type,
-  }));
+function convertToTide({ timeMs, height, type }: Extreme): Tide {
+  return { time: formatTimestamp(timeMs), height, type };
 }
 
 /** Returns the highs and lows in the part of `interval` that is within TIDE_DATE_RANGE. */
-export function listTides(interval: Interval): Tide[] {
+export function listTides(
+  interval: Interval,
+  matchesHeight: (heightMeters: number) => boolean = () => true,
+): Tide[] {
   const overlap = intersectIntervals(interval, SUPPORTED_INTERVAL);
   if (overlap === null) {
     return [];
   }
-  return sliceTides(findFirstIndexFrom(overlap.startMs), findFirstIndexFrom(overlap.endMs));
+  return EXTREMES.slice(findFirstIndexFrom(overlap.startMs), findFirstIndexFrom(overlap.endMs))
+    .filter(({ height }) => matchesHeight(height))
+    .map(convertToTide);
 }
 
 /** Returns the tides of `date` with one extreme before them and FOLLOWING_EXTREME_COUNT after them. */
@@ -58,5 +59,7 @@ export function listExtendedTides(date: string): Tide[] {
     return [];
   }
   const { startMs, endMs } = getDateInterval(date);
-  return sliceTides(findFirstIndexFrom(startMs) - 1, findFirstIndexFrom(endMs) + FOLLOWING_EXTREME_COUNT);
+  const startIndex = findFirstIndexFrom(startMs) - 1;
+  const endIndex = findFirstIndexFrom(endMs) + FOLLOWING_EXTREME_COUNT;
+  return EXTREMES.slice(startIndex, endIndex).map(convertToTide);
 }

@@ -6,26 +6,30 @@ import { getStartOfDayMs } from '../../core/time/singaporeTime';
 import { DEGREES_PER_HOUR, getEquatorialCoordinates, OBSERVER } from './ephemeris';
 import { roundToDecimals } from './roundToDecimals';
 
-/** Returns `getValue` at each hour of `date`, from 00:00 to 24:00, rounded to `decimalCount` decimals. */
-export function sampleHourlyValues(
-  date: string,
-  decimalCount: number,
-  getValue: (time: Date) => number,
-): number[] {
+export interface PositionSample {
+  time: Date;
+  rightAscensionDegrees: number;
+  declinationDegrees: number;
+}
+
+/** Returns the position of `body` at each hour of `date`, from 00:00 to 24:00. */
+export function samplePositions(body: Body, date: string): PositionSample[] {
   const startMs = getStartOfDayMs(date);
-  return Array.from({ length: HOURLY_SAMPLE_COUNT }, (_, hour) =>
-    roundToDecimals(getValue(new Date(startMs + hour * HOUR_MS)), decimalCount),
-  );
+  return Array.from({ length: HOURLY_SAMPLE_COUNT }, (_, hour) => {
+    const time = new Date(startMs + hour * HOUR_MS);
+    const { ra, dec } = getEquatorialCoordinates(body, time);
+    return { time, rightAscensionDegrees: ra * DEGREES_PER_HOUR, declinationDegrees: dec };
+  });
 }
 
-function getHourAngleDegrees(body: Body, time: Date): number {
-  const greenwichHourAngleHours = SiderealTime(time) - getEquatorialCoordinates(body, time).ra;
-  return normalizeDegrees(greenwichHourAngleHours * DEGREES_PER_HOUR + OBSERVER.longitude);
+function getHourAngleDegrees({ time, rightAscensionDegrees }: PositionSample): number {
+  const localSiderealTimeDegrees = SiderealTime(time) * DEGREES_PER_HOUR + OBSERVER.longitude;
+  return normalizeDegrees(localSiderealTimeDegrees - rightAscensionDegrees);
 }
 
-export function computeTrack(body: Body, date: string): Track {
+export function createTrack(samples: readonly PositionSample[]): Track {
   return {
-    hourAngleDegrees: sampleHourlyValues(date, 2, (time) => getHourAngleDegrees(body, time)),
-    declinationDegrees: sampleHourlyValues(date, 2, (time) => getEquatorialCoordinates(body, time).dec),
+    hourAngleDegrees: samples.map((sample) => roundToDecimals(getHourAngleDegrees(sample), 2)),
+    declinationDegrees: samples.map((sample) => roundToDecimals(sample.declinationDegrees, 2)),
   };
 }
