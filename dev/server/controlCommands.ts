@@ -17,6 +17,7 @@ const minutesSchema = z
   .number()
   .min(0)
   .max(366 * 24 * 60);
+const stationSchema = z.object({ layer: stationLayerKeySchema, stationId: z.string() });
 const sourceSchema = z.enum(FEED_SOURCE_KEYS);
 
 /** One submitted form of the control page, which omits its blank fields. */
@@ -25,11 +26,11 @@ export const controlCommandSchema = z.discriminatedUnion('type', [
   z.object({ type: z.enum(['advanceClock', 'setRadarDelay']), minutes: minutesSchema }),
   z.object({ type: z.literal('setRainMode'), rainMode: z.enum(RAIN_MODES) }),
   z.object({ type: z.literal('setRadarFrameCount'), frameCount: z.int().min(0).max(RADAR_SLOT_COUNT) }),
-  stationReadingSchema.pick({ stationId: true, windDirectionDegrees: true }).extend({
-    type: z.literal('setReading'),
-    layer: stationLayerKeySchema,
-    value: stationReadingSchema.shape.value.default(null),
-  }),
+  stationSchema.extend({ type: z.literal('setNullReading') }),
+  stationReadingSchema
+    .pick({ value: true, windDirectionDegrees: true })
+    .partial()
+    .extend({ type: z.literal('setReading'), ...stationSchema.shape }),
   regionIndexSchema
     .pick({ psi24h: true, psi1h: true, pm25_1h: true })
     .partial()
@@ -64,6 +65,8 @@ export async function executeControlCommand(
       return feed.setRainMode(command.rainMode);
     case 'setRadarFrameCount':
       return feed.setRadarFrameCount(command.frameCount);
+    case 'setNullReading':
+      return feed.setReading(command.layer, command.stationId, { value: null });
     case 'setReading': {
       const { type, layer, stationId, ...override } = command;
       return feed.setReading(layer, stationId, override);

@@ -58,19 +58,20 @@ export function createConvectiveRainField(timeMs: number): (coordinate: Coordina
   const getPotential = createPotentialField(timeMs, convection);
 
   // Thresholding at a quantile fixes the share of the island under rain, whatever the noise does.
-  const rainCoverage = interpolateValue(0.26, 0.42, convection);
+  const rainCoverage = interpolateValue(0.32, 0.46, convection);
   const rainPotentials = ISLAND_SAMPLES.map(getPotential)
     .sort((first, second) => second - first)
     .slice(0, Math.round(rainCoverage * ISLAND_SAMPLES.length));
   const threshold = Math.min(...rainPotentials);
-  const gain = interpolateValue(0.42, 0.5, convection) / (calculateMean(rainPotentials) - threshold);
+  const gain = interpolateValue(0.43, 0.5, convection) / (calculateMean(rainPotentials) - threshold);
 
   return ({ lat, lon }) => {
     const potential = getPotential({
       eastKm: (lon - SINGAPORE_CENTER.lon) * KM_PER_DEGREE,
       northKm: (lat - SINGAPORE_CENTER.lat) * KM_PER_DEGREE,
     });
-    // tanh compresses the peaks, so that only a small part of a core reaches the highest levels.
-    return Math.round(MAX_LEVEL * Math.tanh(gain * Math.max(0, potential - threshold)));
+    const intensity = gain * Math.max(0, potential - threshold);
+    // The exponent widens the light fringes, and tanh keeps the highest levels to the centre of a core.
+    return Math.round(MAX_LEVEL * Math.tanh(intensity ** 1.25));
   };
 }

@@ -8,16 +8,16 @@ interface Outlook {
   wmoCode: number;
 }
 
+const TRACE_RATE_MM_PER_HOUR = 0.3;
+
 /** In descending order of rain rate. */
 const RAIN_OUTLOOKS = [
   { minimumRateMmPerHour: 14, nowcastText: 'Heavy Thundery Showers', wmoCode: 95 },
   { minimumRateMmPerHour: 5, nowcastText: 'Thundery Showers', wmoCode: 95 },
   { minimumRateMmPerHour: 1.5, nowcastText: 'Showers', wmoCode: 81 },
   { minimumRateMmPerHour: 0.7, nowcastText: 'Light Showers', wmoCode: 80 },
-  { minimumRateMmPerHour: 0.1, nowcastText: 'Light Rain', wmoCode: 61 },
+  { minimumRateMmPerHour: TRACE_RATE_MM_PER_HOUR, nowcastText: 'Light Rain', wmoCode: 61 },
 ];
-
-const TRACE_RATE_MM_PER_HOUR = 0.3;
 
 /** Returns the mean rain rate near `coordinate` over `rainFields`. A trace counts as 0. */
 export function forecastRainRateMmPerHour(rainFields: RainField[], coordinate: Coordinate): number {

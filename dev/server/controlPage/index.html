@@ -44,7 +44,7 @@
         </form>
       </section>
       <section>
-        <h2>Station reading <small>A blank value is null.</small></h2>
+        <h2>Station reading <small>A blank field keeps its value.</small></h2>
         <form>
           <label
             >Layer
@@ -54,9 +54,10 @@
             >Station
             <select name="stationId"></select
           ></label>
-          <label>Value <input name="value" type="number" step="any" placeholder="null" /></label>
+          <label>Value <input name="value" type="number" step="any" /></label>
           <label>Wind from, ° <input name="windDirectionDegrees" type="number" /></label>
-          <button value="setReading">Set reading</button>
+          <button value="setReading">Set</button>
+          <button value="setNullReading">Set null</button>
         </form>
       </section>
       <section>

@@ -148,8 +148,8 @@ ul {
 #error:not(:empty) {
   position: fixed;
   bottom: 24px;
-  left: 50%;
-  translate: -50%;
+  right: 24px;
+  max-width: 340px;
   padding: 12px 16px;
   border-radius: 10px;
   background: #c43f3b;
