@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { dateSchema, timestampSchema } from '../time/schemas';
+import { SAMPLE_COUNT } from './interpolation';
 import { moonPhaseNameSchema } from './moonPhase';
 import { planetSchema } from './planet';
 import { tideCycleSchema, tideSchema } from './tide';
@@ -9,9 +10,7 @@ export type Period = z.infer<typeof periodSchema>;
 
 const lightPeriodsSchema = z.object({ morning: periodSchema, evening: periodSchema });
 
-/** One sample an hour, from 00:00 to 24:00 inclusive. */
-export const HOURLY_SAMPLE_COUNT = 25;
-const samplesSchema = z.array(z.number()).length(HOURLY_SAMPLE_COUNT);
+const samplesSchema = z.array(z.number()).length(SAMPLE_COUNT);
 
 // Altitude and azimuth change abruptly near the zenith, so positions are sampled in equatorial coordinates.
 const trackSchema = z.object({ hourAngleDegrees: samplesSchema, declinationDegrees: samplesSchema });

@@ -1,5 +1,10 @@
 import { normalizeDegrees } from '../geography/angles';
-import { HOUR_MS } from '../time/durations';
+import { DAY_MS, HOUR_MS } from '../time/durations';
+
+export const SAMPLE_INTERVAL_MS = 2 * HOUR_MS;
+
+/** A day is sampled from 00:00 to 24:00 inclusive. */
+export const SAMPLE_COUNT = DAY_MS / SAMPLE_INTERVAL_MS + 1;
 
 interface Segment {
   startValue: number;
@@ -8,26 +13,26 @@ interface Segment {
 }
 
 /** `elapsedMs` counts from the first sample and is clamped to the sampled range. */
-function findSegment(hourlySamples: readonly number[], elapsedMs: number): Segment {
-  const lastIndex = hourlySamples.length - 1;
-  const elapsedHours = Math.min(Math.max(elapsedMs / HOUR_MS, 0), lastIndex);
-  const startIndex = Math.min(Math.floor(elapsedHours), lastIndex - 1);
-  const startValue = hourlySamples[startIndex];
-  const endValue = hourlySamples[startIndex + 1];
+function findSegment(samples: readonly number[], elapsedMs: number): Segment {
+  const lastIndex = samples.length - 1;
+  const fractionalIndex = Math.min(Math.max(elapsedMs / SAMPLE_INTERVAL_MS, 0), lastIndex);
+  const startIndex = Math.min(Math.floor(fractionalIndex), lastIndex - 1);
+  const startValue = samples[startIndex];
+  const endValue = samples[startIndex + 1];
   if (startValue === undefined || endValue === undefined) {
-    throw new RangeError(`Cannot interpolate ${hourlySamples.length} samples at elapsedMs ${elapsedMs}`);
+    throw new RangeError(`Cannot interpolate ${samples.length} samples at elapsedMs ${elapsedMs}`);
   }
-  return { startValue, endValue, fraction: elapsedHours - startIndex };
+  return { startValue, endValue, fraction: fractionalIndex - startIndex };
 }
 
-export function interpolateValue(hourlySamples: readonly number[], elapsedMs: number): number {
-  const { startValue, endValue, fraction } = findSegment(hourlySamples, elapsedMs);
+export function interpolateValue(samples: readonly number[], elapsedMs: number): number {
+  const { startValue, endValue, fraction } = findSegment(samples, elapsedMs);
   return startValue + (endValue - startValue) * fraction;
 }
 
 /** Interpolates along the shorter arc and returns an angle in [0, 360). */
-export function interpolateDegrees(hourlySamples: readonly number[], elapsedMs: number): number {
-  const { startValue, endValue, fraction } = findSegment(hourlySamples, elapsedMs);
+export function interpolateDegrees(samples: readonly number[], elapsedMs: number): number {
+  const { startValue, endValue, fraction } = findSegment(samples, elapsedMs);
   const arcDegrees = normalizeDegrees(endValue - startValue + 180) - 180;
   return normalizeDegrees(startValue + arcDegrees * fraction);
 }

@@ -27,10 +27,16 @@ export async function astronomyRoutes(server: FastifyInstance, { clock }: { cloc
     return getSingaporeDate(clock.getNowMs());
   }
 
+  function getDayResponse(date: string): PreparedResponse {
+    return getCachedResponse(`day:${date}`, () => computeAstroDay(date));
+  }
+
+  // A process's first computation is several times slower than the rest, so it runs at start-up.
+  getDayResponse(getCurrentDate());
+
   server.get('/v1/astro', (request, reply) => {
     const { date = getCurrentDate() } = parseRequestInput(dateQuerySchema, request.query);
-    const response = getCachedResponse(`day:${date}`, () => computeAstroDay(date));
-    return sendPreparedResponse(request, reply, response);
+    return sendPreparedResponse(request, reply, getDayResponse(date));
   });
 
   server.get('/v1/astro/month', (request, reply) => {

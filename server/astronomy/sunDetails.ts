@@ -22,8 +22,8 @@ function findPeriodAbove(date: string, altitudeDegrees: number): Period {
   };
 }
 
-function getDayLengthSeconds(date: string): number {
-  return Math.round((findSunsetMs(date) - findSunriseMs(date)) / SECOND_MS);
+function getDayLengthSeconds(sunriseMs: number, sunsetMs: number): number {
+  return Math.round((sunsetMs - sunriseMs) / SECOND_MS);
 }
 
 export function computeSunDetails(date: string): SunDetails {
@@ -32,7 +32,15 @@ export function computeSunDetails(date: string): SunDetails {
   const civil = findPeriodAbove(date, SUN_ALTITUDES_DEGREES.civil);
   const goldenHourMin = findPeriodAbove(date, SUN_ALTITUDES_DEGREES.goldenHourMin);
   const goldenHourMax = findPeriodAbove(date, SUN_ALTITUDES_DEGREES.goldenHourMax);
-  const dayLengthSeconds = getDayLengthSeconds(date);
+
+  const sunriseMs = findSunriseMs(date);
+  const sunsetMs = findSunsetMs(date);
+  const dayLengthSeconds = getDayLengthSeconds(sunriseMs, sunsetMs);
+  const previousDate = addDays(date, -1);
+  const previousDayLengthSeconds = getDayLengthSeconds(
+    findSunriseMs(previousDate),
+    findSunsetMs(previousDate),
+  );
 
   return {
     solarNoon: formatTimestamp(findSolarNoonMs(date)),
@@ -50,10 +58,10 @@ export function computeSunDetails(date: string): SunDetails {
       morning: { start: civil.start, end: goldenHourMin.start },
       evening: { start: goldenHourMin.end, end: civil.end },
     },
-    sunriseAzimuthDegrees: getHorizontalPosition(Body.Sun, findSunriseMs(date)).azimuthDegrees,
-    sunsetAzimuthDegrees: getHorizontalPosition(Body.Sun, findSunsetMs(date)).azimuthDegrees,
+    sunriseAzimuthDegrees: getHorizontalPosition(Body.Sun, sunriseMs).azimuthDegrees,
+    sunsetAzimuthDegrees: getHorizontalPosition(Body.Sun, sunsetMs).azimuthDegrees,
     dayLengthSeconds,
-    dayLengthChangeSeconds: dayLengthSeconds - getDayLengthSeconds(addDays(date, -1)),
+    dayLengthChangeSeconds: dayLengthSeconds - previousDayLengthSeconds,
     nextSunrise: formatTimestamp(findSunriseMs(addDays(date, 1))),
     sunTrack: createTrack(samplePositions(Body.Sun, date)),
   };

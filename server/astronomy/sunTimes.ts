@@ -1,28 +1,43 @@
 import { Body } from 'astronomy-engine';
+import { HOUR_MS } from '../../core/time/durations';
 import { getStartOfDayMs } from '../../core/time/singaporeTime';
 import { type Direction, findAltitudeCrossingMs, findHorizonCrossingMs, findTransitMs } from './ephemeris';
-import { getDateInterval } from './interval';
+import type { Interval } from './interval';
 
-/** In Singapore the sun passes every altitude between -65° and 65° twice on every date. */
-function requireCrossingMs(timeMs: number | null, date: string): number {
+// All year, the sun passes from -18° to 6° within these hours. A narrow search takes fewer steps.
+const SEARCH_HOURS = { rising: { start: 5, end: 8 }, setting: { start: 18, end: 21 } };
+
+function searchCrossingMs(
+  date: string,
+  direction: Direction,
+  findCrossingMs: (interval: Interval) => number | null,
+): number {
+  const { start, end } = SEARCH_HOURS[direction];
+  const midnightMs = getStartOfDayMs(date);
+  const timeMs = findCrossingMs({ startMs: midnightMs + start * HOUR_MS, endMs: midnightMs + end * HOUR_MS });
   if (timeMs === null) {
-    throw new RangeError(`The sun does not cross the requested altitude on ${date}`);
+    throw new RangeError(
+      `The sun does not cross the requested altitude on ${date} from ${start}:00 to ${end}:00`,
+    );
   }
   return timeMs;
 }
 
 export function findSunriseMs(date: string): number {
-  return requireCrossingMs(findHorizonCrossingMs(Body.Sun, 'rising', getDateInterval(date)), date);
+  return searchCrossingMs(date, 'rising', (interval) => findHorizonCrossingMs(Body.Sun, 'rising', interval));
 }
 
 export function findSunsetMs(date: string): number {
-  return requireCrossingMs(findHorizonCrossingMs(Body.Sun, 'setting', getDateInterval(date)), date);
+  return searchCrossingMs(date, 'setting', (interval) =>
+    findHorizonCrossingMs(Body.Sun, 'setting', interval),
+  );
 }
 
-/** Returns the time on `date` at which the sun's centre passes `altitudeDegrees`. */
+/** Returns the time on `date` at which the sun's centre passes `altitudeDegrees`, from -18 to 6. */
 export function findSunAltitudeMs(date: string, direction: Direction, altitudeDegrees: number): number {
-  const timeMs = findAltitudeCrossingMs(Body.Sun, direction, getDateInterval(date), altitudeDegrees);
-  return requireCrossingMs(timeMs, date);
+  return searchCrossingMs(date, direction, (interval) =>
+    findAltitudeCrossingMs(Body.Sun, direction, interval, altitudeDegrees),
+  );
 }
 
 export function findSolarNoonMs(date: string): number {

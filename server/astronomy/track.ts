@@ -1,7 +1,7 @@
 import { type Body, SiderealTime } from 'astronomy-engine';
-import { HOURLY_SAMPLE_COUNT, type Track } from '../../core/astronomy/astroDay';
+import type { Track } from '../../core/astronomy/astroDay';
+import { SAMPLE_COUNT, SAMPLE_INTERVAL_MS } from '../../core/astronomy/interpolation';
 import { normalizeDegrees } from '../../core/geography/angles';
-import { HOUR_MS } from '../../core/time/durations';
 import { getStartOfDayMs } from '../../core/time/singaporeTime';
 import { DEGREES_PER_HOUR, getEquatorialCoordinates, OBSERVER } from './ephemeris';
 import { roundToDecimals } from './roundToDecimals';
@@ -12,11 +12,11 @@ export interface PositionSample {
   declinationDegrees: number;
 }
 
-/** Returns the position of `body` at each hour of `date`, from 00:00 to 24:00. */
+/** Returns the position of `body` every SAMPLE_INTERVAL_MS on `date`, from 00:00 to 24:00. */
 export function samplePositions(body: Body, date: string): PositionSample[] {
   const startMs = getStartOfDayMs(date);
-  return Array.from({ length: HOURLY_SAMPLE_COUNT }, (_, hour) => {
-    const time = new Date(startMs + hour * HOUR_MS);
+  return Array.from({ length: SAMPLE_COUNT }, (_, index) => {
+    const time = new Date(startMs + index * SAMPLE_INTERVAL_MS);
     const { ra, dec } = getEquatorialCoordinates(body, time);
     return { time, rightAscensionDegrees: ra * DEGREES_PER_HOUR, declinationDegrees: dec };
   });
