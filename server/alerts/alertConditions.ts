@@ -1,5 +1,6 @@
 import { type RainData, selectUsableRainData } from '../../core/alerts/rainObservation';
 import type { HotspotCount, RegionIndex } from '../../core/weather/schemas';
+import { pollSources } from '../feed/feedSource';
 import type { WeatherSources } from '../feed/weatherFeed';
 
 /** The weather that the alert rules read. It stays the same for a whole cycle. */
@@ -18,4 +19,9 @@ export function getAlertConditions(sources: WeatherSources, nowMs: number): Aler
     regions: sources.regions.getSnapshot().records,
     hotspots: sources.hotspots.getSnapshot().records[0],
   };
+}
+
+export async function pollAlertConditions(sources: WeatherSources, nowMs: number): Promise<AlertConditions> {
+  await pollSources([sources.rainfall, sources.radar, sources.regions, sources.hotspots]);
+  return getAlertConditions(sources, nowMs);
 }

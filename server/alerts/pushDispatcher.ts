@@ -1,4 +1,5 @@
 import type { FastifyBaseLogger } from 'fastify';
+import memoizeOne from 'memoize-one';
 import pMap from 'p-map';
 import type { PushSender, SendResult } from '../../core/alerts/pushGateway';
 import { formatTimestamp } from '../../core/time/singaporeTime';
@@ -29,6 +30,7 @@ export function createPushDispatcher({
   logger,
 }: PushDispatcherOptions): PushDispatcher {
   const sendCounts: SendCounts = { sent: 0, refused: 0, unregistered: 0, unavailable: 0 };
+  const formatExpiry = memoizeOne((timeToLiveMs: number) => formatTimestamp(cycleTimeMs + timeToLiveMs));
   let consecutiveFailureCount = 0;
 
   function isRelayDown(): boolean {
@@ -42,7 +44,7 @@ export function createPushDispatcher({
         platform: install.platform,
         channelId: notification.channelId,
         collapseKey: notification.collapseKey,
-        expiresAt: formatTimestamp(cycleTimeMs + notification.timeToLiveMs),
+        expiresAt: formatExpiry(notification.timeToLiveMs),
         deepLink: notification.deepLink,
       });
     } catch (error) {

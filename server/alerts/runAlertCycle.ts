@@ -2,11 +2,10 @@ import type { FastifyBaseLogger } from 'fastify';
 import type { PushSender } from '../../core/alerts/pushGateway';
 import type { Clock } from '../../core/time/clock';
 import type { Database } from '../database/createDatabase';
-import { pollSources } from '../feed/feedSource';
 import type { WeatherSources } from '../feed/weatherFeed';
 import type { ServerLimits } from '../limits';
 import { deleteUnregisteredInstalls, type KeyRange } from '../subscriptions/installRepository';
-import { getAlertConditions } from './alertConditions';
+import { pollAlertConditions } from './alertConditions';
 import { commitBatch } from './commitBatch';
 import { completeRun, startRun } from './cycleProgressRepository';
 import type { PendingPush } from './evaluateBatch';
@@ -37,8 +36,7 @@ export async function runAlertCycle(
 ): Promise<CycleSummary> {
   const { batchSize, cycleTimeoutMs, sendConcurrency } = limits;
   const deadlineMs = clock.getNowMs() + cycleTimeoutMs;
-  await pollSources([sources.rainfall, sources.radar, sources.regions, sources.hotspots]);
-  const conditions = getAlertConditions(sources, cycleTimeMs);
+  const conditions = await pollAlertConditions(sources, cycleTimeMs);
   const dispatcher = createPushDispatcher({ pushSender, cycleTimeMs, concurrency: sendConcurrency, logger });
   const { runNumber, cursorKey } = await startRun(database);
   let installCount = 0;

@@ -29,18 +29,23 @@ export function createRelayPushSender(
 
   return {
     async send(installId, title, body, deliveryOptions) {
+      // AbortSignal.timeout cannot be cancelled, so it would retain tens of thousands of timers in a squall.
+      const controller = new AbortController();
+      const timer = setTimeout(() => controller.abort(), timeoutMs);
       try {
         const response = await pool.request({
           method: 'POST',
           path: pathname + search,
           headers: { 'content-type': 'application/json' },
           body: JSON.stringify({ installId, title, body, ...deliveryOptions }),
-          signal: AbortSignal.timeout(timeoutMs),
+          signal: controller.signal,
         });
         await response.body.dump();
         return getSendResult(response.statusCode);
       } catch {
         return 'unavailable';
+      } finally {
+        clearTimeout(timer);
       }
     },
     close: () => pool.close(),

@@ -1,5 +1,6 @@
 import type { FastifyBaseLogger } from 'fastify';
 import { LRUCache } from 'lru-cache';
+import pLimit from 'p-limit';
 import type { RadarGrid } from '../../core/alerts/radarGrid';
 import { RADAR_FRAME_INTERVAL_MS, RADAR_SLOT_COUNT } from '../../core/weather/radarScale';
 import type { FeedClient } from '../feed/feedClient';
@@ -10,6 +11,9 @@ import { type RadarImage, renderRadarImage } from './renderRadarImage';
 
 // An image outlives its listing, because a phone may have fetched the list just before it changed.
 const MAX_CACHED_FRAME_COUNT = 3 * RADAR_SLOT_COUNT;
+
+// Rendering the six frames of a first poll in parallel leaves the process with more resident memory.
+const enqueueRender = pLimit(1);
 
 export interface DecodedRadarFrame extends RadarImage {
   grid: RadarGrid;
@@ -36,7 +40,7 @@ async function downloadFrame(
 ): Promise<DecodedRadarFrame> {
   const feedPng = await client.fetchBody(new URL(imageUri, client.resolvePath(RADAR_FORMAT.path)));
   const levelGrid = await decodeRadarImage(feedPng);
-  const image = await renderRadarImage(levelGrid);
+  const image = await enqueueRender(() => renderRadarImage(levelGrid));
   return {
     ...image,
     grid: { ...levelGrid, bounds, timeMs: Date.parse(time) },

@@ -1,6 +1,9 @@
 import sharp, { type Sharp } from 'sharp';
 import type { LevelGrid } from '../../core/alerts/radarGrid';
 
+// Each frame is processed once, so the libvips operation cache would only retain memory.
+sharp.cache(false);
+
 /** Applies the sharp operations of `transform` to the levels, as a greyscale image. */
 export async function transformLevelGrid(
   { width, height, levels }: LevelGrid,
