@@ -3,6 +3,7 @@ import type { Coordinate } from '../geography/coordinate';
 import { SINGAPORE_CENTER } from '../geography/singapore';
 
 export const GPS_LOCATION_ID = 'gps';
+export const GPS_LOCATION_NAME = 'My location';
 
 /** A point that weather is shown for: the GPS position, a bookmark or the island centre. */
 export interface NamedLocation extends Coordinate {
@@ -18,7 +19,7 @@ export function getCurrentLocation(
   bookmarks: readonly Bookmark[],
 ): NamedLocation {
   if (gpsPosition !== null) {
-    return { id: GPS_LOCATION_ID, name: 'My location', ...gpsPosition };
+    return { id: GPS_LOCATION_ID, name: GPS_LOCATION_NAME, ...gpsPosition };
   }
   return bookmarks[0] ?? ISLAND_LOCATION;
 }

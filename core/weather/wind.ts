@@ -9,6 +9,17 @@ export function getWindHeadingDegrees(windDirectionDegrees: number): number {
   return normalizeDegrees(windDirectionDegrees + 180);
 }
 
+/** Returns the rotation of a wind arrow from north, or undefined when the wind is calm or has no direction. */
+export function getWindArrowDegrees(
+  speedKmh: number,
+  windDirectionDegrees: number | null | undefined,
+): number | undefined {
+  const isCalm = Math.round(speedKmh) === 0;
+  return isCalm || typeof windDirectionDegrees !== 'number'
+    ? undefined
+    : getWindHeadingDegrees(windDirectionDegrees);
+}
+
 /** Returns undefined when `reading` lacks a speed, or a direction for a non-zero speed. */
 function getStationDisplacement({
   value: speedKmh,

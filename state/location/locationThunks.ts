@@ -2,6 +2,7 @@ import type { Coordinate } from '../../core/geography/coordinate';
 import { isInSingapore } from '../../core/geography/singapore';
 import { SECOND_MS } from '../../core/time/durations';
 import { applyTimeout } from '../async/applyTimeout';
+import { showWarning } from '../toast/toastSlice';
 import type { AppThunk, StoreContext } from '../types';
 import { refreshRequested } from '../weather/weatherSlice';
 import { positionCleared, positionReceived } from './locationSlice';
@@ -32,6 +33,17 @@ export function updatePosition({
     } catch {
       return { position: null, failureMessage: "Couldn't find your location" };
     }
+  };
+}
+
+/** Gets a fix in response to a tap. Resolves to null, and tells the user why, when there is none in Singapore. */
+export function requestPosition(): AppThunk<Promise<Coordinate | null>> {
+  return async (dispatch) => {
+    const result = await dispatch(updatePosition({ shouldPrompt: true }));
+    if (result.position === null) {
+      dispatch(showWarning(result.failureMessage));
+    }
+    return result.position;
   };
 }
 

@@ -1,9 +1,8 @@
 import { selectBookmarkById } from '../bookmarks/bookmarksSlice';
-import { updatePosition } from '../location/locationThunks';
 import { settingsChanged } from '../settings/settingsSlice';
 import { showWarning } from '../toast/toastSlice';
 import type { AppThunk } from '../types';
-import { bookmarkFocused, cameraTargetChanged, selectionChanged, selectIsFollowingGps } from './mapSlice';
+import { bookmarkFocused, cameraTargetChanged } from './mapSlice';
 
 export function fitIsland(): AppThunk {
   return (dispatch) => {
@@ -29,25 +28,5 @@ export function focusBookmark(bookmarkId: string): AppThunk {
     }
     dispatch(bookmarkFocused(bookmark));
     dispatch(settingsChanged({ followGps: false }));
-  };
-}
-
-/** Ends GPS follow, and says why, unless there is a fix in Singapore. */
-export function verifyGpsFollow(): AppThunk<Promise<void>> {
-  return async (dispatch, getState) => {
-    const result = await dispatch(updatePosition({ shouldPrompt: false }));
-    if (result.position === null && selectIsFollowingGps(getState())) {
-      dispatch(fitIsland());
-      dispatch(showWarning(`${result.failureMessage} — showing all of Singapore`));
-    }
-  };
-}
-
-export function startGpsFollow(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { location }) => {
-    // The map verifies the permission as soon as follow is on, so the prompt is answered first.
-    await Promise.allSettled([location.requestPermission()]);
-    dispatch(selectionChanged(null));
-    dispatch(settingsChanged({ followGps: true }));
   };
 }

@@ -1,7 +1,8 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Bookmark } from '../../core/bookmarks/bookmark';
 import type { Coordinate } from '../../core/geography/coordinate';
 import type { LayerKey } from '../../core/weather/schemas';
+import { selectGpsPosition } from '../location/locationSlice';
 import type { RootState } from '../rootReducer';
 import { selectSettings, settingsChanged } from '../settings/settingsSlice';
 
@@ -91,6 +92,14 @@ export const selectLayer = (state: RootState): LayerKey =>
 export const selectIsNowcastVisible = (state: RootState): boolean => state.map.isNowcastVisible;
 export const selectIsShadowVisible = (state: RootState): boolean => state.map.isShadowVisible;
 export const selectIsFullScreen = (state: RootState): boolean => state.map.isFullScreen;
-export const selectCameraTarget = (state: RootState): CameraTarget => state.map.cameraTarget;
 export const selectMapSelection = (state: RootState): MapSelection | null => state.map.selection;
 export const selectIsFollowingGps = (state: RootState): boolean => selectSettings(state).followGps;
+
+export const selectCameraTarget = createSelector(
+  [
+    (state: RootState) => state.map.cameraTarget,
+    (state: RootState) => (selectIsFollowingGps(state) ? selectGpsPosition(state) : null),
+  ],
+  (cameraTarget, followedPosition): CameraTarget =>
+    followedPosition === null ? cameraTarget : { type: 'coordinate', coordinate: followedPosition },
+);

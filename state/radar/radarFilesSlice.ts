@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { RadarFrame } from '../../core/weather/schemas';
+import type { RootState } from '../rootReducer';
 
 interface RadarFilesState {
   /** The radar images on disk. Only names are held, because the directory moves between launches. */
@@ -25,6 +25,8 @@ export const radarFilesSlice = createSlice({
 export const { radarSyncStarted, radarSyncFinished, radarFilesListed, radarFileSaved } =
   radarFilesSlice.actions;
 
-export function getRadarFileName({ imageUri }: RadarFrame): string {
+export const selectIsSyncingRadarFiles = (state: RootState): boolean => state.radarFiles.isSyncing;
+
+export function getRadarFileName(imageUri: string): string {
   return imageUri.slice(imageUri.lastIndexOf('/') + 1);
 }

@@ -1,8 +1,12 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { getFreshness } from '../../core/weather/dataAge';
 import { appBackgrounded } from '../device/deviceSlice';
 import type { RootState } from '../rootReducer';
+import { showWarning } from '../toast/toastSlice';
 import type { AppThunk } from '../types';
 import { selectRadarFrames, type StoredRadarFrame } from './radarSlots';
+
+const MIN_ANIMATION_FRAME_COUNT = 2;
 
 interface RadarPlaybackState {
   isAnimating: boolean;
@@ -16,10 +20,9 @@ export const radarPlaybackSlice = createSlice({
   name: 'radarPlayback',
   initialState,
   reducers: {
-    animationStarted: (state) => ({ ...state, isAnimating: true }),
     animationStopped: () => initialState,
-    frameAdvanced: (state, action: PayloadAction<number | null>) => ({
-      ...state,
+    animationAdvanced: (_state, action: PayloadAction<number>) => ({
+      isAnimating: true,
       frameTimeMs: action.payload,
     }),
     frameScrubbed: (_state, action: PayloadAction<number | null>) => ({
@@ -33,7 +36,7 @@ export const radarPlaybackSlice = createSlice({
   },
 });
 
-export const { animationStarted, animationStopped, frameScrubbed } = radarPlaybackSlice.actions;
+export const { animationStopped, frameScrubbed } = radarPlaybackSlice.actions;
 
 export const selectIsAnimating = (state: RootState): boolean => state.radarPlayback.isAnimating;
 
@@ -42,12 +45,19 @@ export function selectDisplayedFrame(state: RootState): StoredRadarFrame | undef
   return frames.find(({ timeMs }) => timeMs === state.radarPlayback.frameTimeMs) ?? frames.at(-1);
 }
 
-/** Shows the next frame, or the oldest one after the newest. */
-export function advanceFrame(): AppThunk {
-  return (dispatch, getState) => {
-    const frames = selectRadarFrames(getState());
-    const displayedFrame = selectDisplayedFrame(getState());
-    const nextIndex = (frames.findIndex((frame) => frame === displayedFrame) + 1) % frames.length;
-    dispatch(radarPlaybackSlice.actions.frameAdvanced(frames[nextIndex]?.timeMs ?? null));
+/** Starts or continues the animation with the next frame. The oldest one follows the newest. */
+export function advanceAnimation(): AppThunk {
+  return (dispatch, getState, { clock }) => {
+    const frames = selectRadarFrames(getState()).filter(
+      ({ timeMs }) => getFreshness(timeMs, clock.getNowMs()) !== 'expired',
+    );
+    const displayedIndex = frames.findIndex((frame) => frame === selectDisplayedFrame(getState()));
+    const nextFrame = frames[(displayedIndex + 1) % frames.length];
+    if (nextFrame === undefined || frames.length < MIN_ANIMATION_FRAME_COUNT) {
+      dispatch(animationStopped());
+      dispatch(showWarning('Radar animation unavailable'));
+      return;
+    }
+    dispatch(radarPlaybackSlice.actions.animationAdvanced(nextFrame.timeMs));
   };
 }

@@ -21,7 +21,11 @@ export const selectRadarSlots = createSelector(
   [(state: RootState) => selectWeather(state).radar?.data, (state: RootState) => state.radarFiles.fileNames],
   (frames = [], fileNames): RadarSlot[] => {
     const storedFrames = frames
-      .map((frame) => ({ ...frame, timeMs: Date.parse(frame.time), fileName: getRadarFileName(frame) }))
+      .map((frame) => ({
+        ...frame,
+        timeMs: Date.parse(frame.time),
+        fileName: getRadarFileName(frame.imageUri),
+      }))
       .filter(({ fileName }) => fileNames.includes(fileName));
     if (storedFrames.length === 0) {
       return [];

@@ -1,5 +1,4 @@
 import { isAnyOf } from '@reduxjs/toolkit';
-import type { RadarFrame } from '../../core/weather/schemas';
 import { REQUEST_TIMEOUT_MS } from '../api/api';
 import { applyTimeout } from '../async/applyTimeout';
 import { createSerialTask } from '../async/createSerialTask';
@@ -18,19 +17,21 @@ import {
 export function startRadarFileSync({ services, dispatch, getState, startListening }: StoreContext): void {
   const { radarFiles } = services;
 
-  async function downloadImage(frame: RadarFrame): Promise<void> {
-    const response = await services.fetch(services.apiUrl + frame.imageUri);
+  async function downloadImage(imageUri: string): Promise<void> {
+    const response = await services.fetch(services.apiUrl + imageUri);
     if (!response.ok) {
-      throw new Error(`GET ${frame.imageUri} returned status ${response.status}`);
+      throw new Error(`GET ${imageUri} returned status ${response.status}`);
     }
-    await radarFiles.writeFile(getRadarFileName(frame), new Uint8Array(await response.arrayBuffer()));
-    dispatch(radarFileSaved(getRadarFileName(frame)));
+    await radarFiles.writeFile(getRadarFileName(imageUri), new Uint8Array(await response.arrayBuffer()));
+    dispatch(radarFileSaved(getRadarFileName(imageUri)));
   }
 
   async function syncFiles(): Promise<void> {
     dispatch(radarSyncStarted());
     const frames = selectWeather(getState()).radar?.data ?? [];
-    const requiredFileNames = frames.map(getRadarFileName);
+    // Newest first. Frames with the same pixels, such as dry ones, share an image.
+    const imageUris = [...new Set(frames.map(({ imageUri }) => imageUri))].reverse();
+    const requiredFileNames = imageUris.map(getRadarFileName);
     const storedFileNames = await radarFiles.listFileNames().catch((): string[] => []);
     dispatch(radarFilesListed(storedFileNames.filter((fileName) => requiredFileNames.includes(fileName))));
 
@@ -38,10 +39,9 @@ export function startRadarFileSync({ services, dispatch, getState, startListenin
     const obsoleteFileNames = storedFileNames.filter((fileName) => !requiredFileNames.includes(fileName));
     await Promise.allSettled(obsoleteFileNames.map((fileName) => radarFiles.deleteFile(fileName)));
 
-    const missingFrames = frames.filter((frame) => !storedFileNames.includes(getRadarFileName(frame)));
-    const newestFirstFrames = missingFrames.reverse();
+    const missingUris = imageUris.filter((imageUri) => !storedFileNames.includes(getRadarFileName(imageUri)));
     await Promise.allSettled(
-      newestFirstFrames.map((frame) => applyTimeout(downloadImage(frame), REQUEST_TIMEOUT_MS)),
+      missingUris.map((imageUri) => applyTimeout(downloadImage(imageUri), REQUEST_TIMEOUT_MS)),
     );
     dispatch(radarSyncFinished());
   }

@@ -36,7 +36,3 @@ export function selectSourceStatus(state: RootState, sourceKeys: readonly Weathe
     offlineUpdatedAtMs: offlineFetchTimesMs.length > 0 ? Math.min(...offlineFetchTimesMs) : undefined,
   };
 }
-
-export function selectIsRefreshing(state: RootState): boolean {
-  return [...REQUEST_SELECTORS.values()].some((selectRequest) => selectRequest(state).isLoading);
-}

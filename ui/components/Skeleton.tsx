@@ -1,0 +1,32 @@
+import { type ReactElement, useEffect } from 'react';
+import type { DimensionValue } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
+import { useTheme } from 'styled-components/native';
+import { RADII } from '../../theme/metrics';
+
+const PULSE_DURATION_MS = 800;
+
+interface SkeletonProps {
+  height: number;
+  width?: DimensionValue;
+  radius?: number;
+}
+
+/** A pulsing placeholder. Give it the size of the content, so that nothing moves when data arrives. */
+export function Skeleton({ height, width = '100%', radius = RADII.field }: SkeletonProps): ReactElement {
+  const { colors } = useTheme();
+  const opacity = useSharedValue(1);
+  const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+
+  useEffect(() => {
+    opacity.set(withRepeat(withTiming(0.5, { duration: PULSE_DURATION_MS }), -1, true));
+  }, [opacity]);
+
+  return (
+    <Animated.View
+      role="progressbar"
+      aria-label="Loading"
+      style={[{ width, height, borderRadius: radius, backgroundColor: colors.divider }, pulseStyle]}
+    />
+  );
+}

@@ -1,0 +1,37 @@
+import { CloudSlashIcon } from 'phosphor-react-native/src/icons/CloudSlash';
+import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
+import type { ReactElement } from 'react';
+import { formatDayAndMonth, formatTimeOfDay } from '../../core/time/singaporeTime';
+import { getFreshness } from '../../core/weather/dataAge';
+import type { SourceStatus } from '../../state/weather/sourceStatus';
+import { Notice } from '../components/Notice';
+import { useNowMs } from '../hooks/useNowMs';
+
+export const DATA_UNAVAILABLE_MESSAGE = 'Data unavailable';
+export const OFFLINE_MESSAGE = "You're offline";
+
+export function OfflineBar({ updatedAtMs }: { updatedAtMs: number }): ReactElement {
+  // After 24 hours a time alone would read as today's.
+  const isExpired = getFreshness(updatedAtMs, useNowMs()) === 'expired';
+  const dateSuffix = isExpired ? `, ${formatDayAndMonth(updatedAtMs)}` : '';
+  return (
+    <Notice
+      icon={CloudSlashIcon}
+      message={`Offline · updated ${formatTimeOfDay(updatedAtMs)}${dateSuffix}`}
+    />
+  );
+}
+
+export function UnavailableBar(): ReactElement {
+  return <Notice icon={WarningCircleIcon} message={DATA_UNAVAILABLE_MESSAGE} />;
+}
+
+/** The bars that go above cached data whose source is failing or offline. A healthy source has none. */
+export function SourceNotices({ status }: { status: SourceStatus }): ReactElement {
+  return (
+    <>
+      {status.isUnavailable && <UnavailableBar />}
+      {status.offlineUpdatedAtMs !== undefined && <OfflineBar updatedAtMs={status.offlineUpdatedAtMs} />}
+    </>
+  );
+}
