@@ -7,8 +7,7 @@ import type {
 import type { FeatureCollection, Point } from 'geojson';
 import type { ComponentType, ReactNode } from 'react';
 import type { Coordinate } from '../core/geography/coordinate';
-
-export type LonLat = [lon: number, lat: number];
+import type { LonLat } from './lonLat';
 
 export interface MapCamera {
   center: Coordinate;
@@ -53,7 +52,9 @@ export interface RasterOverlayProps {
   beforeId: string;
 }
 
-export type PointLayer = Omit<CircleLayerSpecification, 'source'> | Omit<SymbolLayerSpecification, 'source'>;
+export type PointLayer = (
+  Omit<CircleLayerSpecification, 'source'> | Omit<SymbolLayerSpecification, 'source'>
+) & { beforeId?: string };
 
 export interface PointOverlayProps {
   /** Names the source. It cannot change. */
@@ -61,7 +62,6 @@ export interface PointOverlayProps {
   /** A press reports the `id` property of each feature that it hits. */
   features: FeatureCollection<Point, { id: string }>;
   layers: PointLayer[];
-  beforeId: string;
 }
 
 export interface BasemapUrls {

@@ -1,11 +1,13 @@
 import type { ComponentType } from 'react';
+import type { SwitchProps } from 'react-native';
 import type { Clock } from '../core/time/clock';
 import type { AppLifecycle, HapticsService, NetworkMonitor, RandomGenerator, SpeechService } from './device';
 import type { LocationService } from './location';
 import type { MapService } from './map';
 import type { NotificationService } from './notifications';
 import type { FileCache, KeyValueStorage } from './storage';
-import type { PagerProps, TimePickerProps } from './views';
+import type { Unsubscribe } from './unsubscribe';
+import type { Confirmation, PagerProps } from './views';
 
 /** What the store needs. None of it depends on React. */
 export interface StoreServices {
@@ -29,7 +31,10 @@ export interface PlatformServices extends StoreServices {
   haptics: HapticsService;
   speech: SpeechService;
   map: MapService;
+  /** Gives Android's Back button to `listener` in place of the navigator. */
+  interceptBackButton: (listener: () => void) => Unsubscribe;
   openSystemSettings: () => void;
+  showConfirmation: (confirmation: Confirmation) => void;
   Pager: ComponentType<PagerProps>;
-  TimePicker: ComponentType<TimePickerProps>;
+  Switch: ComponentType<SwitchProps>;
 }

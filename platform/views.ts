@@ -8,11 +8,10 @@ export interface PagerProps {
   children: ReactElement[];
 }
 
-/** The system's time picker. It is open for as long as it is mounted. */
-export interface TimePickerProps {
+/** The system dialog that asks before an action that loses the user's data. */
+export interface Confirmation {
   title: string;
-  /** The initial wall-clock time, as HH:mm. */
-  timeOfDay: string;
-  onConfirm: (timeOfDay: string) => void;
-  onCancel: () => void;
+  message: string;
+  confirmLabel: string;
+  onConfirm: () => void;
 }
