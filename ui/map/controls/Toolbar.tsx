@@ -1,0 +1,69 @@
+import { router } from 'expo-router';
+import { ArrowsClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowsClockwise';
+import { GearSixIcon } from 'phosphor-react-native/src/icons/GearSix';
+import { IslandIcon } from 'phosphor-react-native/src/icons/Island';
+import { NavigationArrowIcon } from 'phosphor-react-native/src/icons/NavigationArrow';
+import { PlayIcon } from 'phosphor-react-native/src/icons/Play';
+import { StopIcon } from 'phosphor-react-native/src/icons/Stop';
+import type { ReactElement } from 'react';
+import { useAppDispatch, useAppSelector } from '../../../state/hooks';
+import { fitIsland, releaseCamera } from '../../../state/map/cameraThunks';
+import { startGpsFollow } from '../../../state/map/gpsFollowThunks';
+import { selectIsFollowingGps } from '../../../state/map/mapSlice';
+import {
+  advanceAnimation,
+  animationStopped,
+  selectIsAnimating,
+} from '../../../state/radar/radarPlaybackSlice';
+import { RADII, SPACING } from '../../../theme/metrics';
+import { Column } from '../../components/Flex';
+import { useRefresh } from '../../weather/useRefresh';
+import { MapButton, MapButtonGroup } from './MapButton';
+
+export function Toolbar(): ReactElement {
+  const dispatch = useAppDispatch();
+  const isAnimating = useAppSelector(selectIsAnimating);
+  const isFollowing = useAppSelector(selectIsFollowingGps);
+  const { isRefreshing, requestRefresh } = useRefresh();
+
+  return (
+    <MapButtonGroup $isHorizontal style={{ padding: SPACING.xs, borderRadius: RADII.sheet }}>
+      <Column $grow>
+        <MapButton icon={GearSixIcon} label="Settings" onPress={() => router.navigate('/settings')} />
+      </Column>
+      <Column $grow>
+        <MapButton
+          icon={isAnimating ? StopIcon : PlayIcon}
+          label="Animate"
+          isOn={isAnimating}
+          onPress={() => dispatch(isAnimating ? animationStopped() : advanceAnimation())}
+        />
+      </Column>
+      <Column $grow>
+        <MapButton
+          icon={IslandIcon}
+          label="Singapore"
+          accessibilityLabel="Fit to Singapore"
+          onPress={() => dispatch(fitIsland())}
+        />
+      </Column>
+      <Column $grow>
+        <MapButton
+          icon={NavigationArrowIcon}
+          label="Follow"
+          accessibilityLabel="Follow GPS"
+          isOn={isFollowing}
+          onPress={() => dispatch(isFollowing ? releaseCamera() : startGpsFollow())}
+        />
+      </Column>
+      <Column $grow>
+        <MapButton
+          icon={ArrowsClockwiseIcon}
+          label="Refresh"
+          isBusy={isRefreshing}
+          onPress={requestRefresh}
+        />
+      </Column>
+    </MapButtonGroup>
+  );
+}
