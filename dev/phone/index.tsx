@@ -1,0 +1,26 @@
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+import { scheduleNotificationAsync } from 'expo-notifications';
+import { AppRoot } from '../../bootstrap/AppRoot';
+import { createPhoneServices } from '../../platform/adapters/createPhoneServices';
+import type { PlatformServices } from '../../platform/services';
+import { createDevServerClock } from '../fakes/devServerClock';
+import { subscribeToDevPushes } from '../fakes/devServerPushes';
+import { DEV_API_PORT } from '../ports';
+
+const apiUrl = `http://${new URL(`http://${Constants.expoConfig?.hostUri}`).hostname}:${DEV_API_PORT}`;
+const phoneServices = createPhoneServices(apiUrl);
+const pushToken = `dev-${phoneServices.notifications.devicePlatform}`;
+
+// A dev push becomes a local notification, so its display and its tap take the production path.
+subscribeToDevPushes(apiUrl, pushToken, ({ title, body, deepLink, channelId }) => {
+  void scheduleNotificationAsync({ content: { title, body, data: { deepLink } }, trigger: { channelId } });
+});
+
+const services: PlatformServices = {
+  ...phoneServices,
+  clock: createDevServerClock(apiUrl),
+  notifications: { ...phoneServices.notifications, getPushToken: async () => pushToken },
+};
+
+registerRootComponent(() => <AppRoot services={services} />);

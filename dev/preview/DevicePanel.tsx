@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { createRoot } from 'react-dom/client';
+import { getPreviewDevice, updatePreviewDevice } from './previewDevice';
+
+const TOGGLES = [
+  { key: 'isAirplaneModeOn', label: 'Airplane mode' },
+  { key: 'isLocationBlocked', label: 'Block location' },
+  { key: 'areNotificationsBlocked', label: 'Block notifications' },
+  { key: 'isStorageFull', label: 'Storage full' },
+] as const;
+
+function DevicePanel(): ReactElement {
+  return (
+    <aside className="device-panel">
+      <strong>Simulated phone</strong>
+      {TOGGLES.map(({ key, label }) => (
+        <label key={key}>
+          <input
+            type="checkbox"
+            defaultChecked={getPreviewDevice()[key]}
+            onChange={({ target }) => updatePreviewDevice({ [key]: target.checked })}
+          />{' '}
+          {label}
+        </label>
+      ))}
+    </aside>
+  );
+}
+
+/** The body is the phone's screen, so the panel is mounted beside it. */
+export function mountDevicePanel(): void {
+  createRoot(document.documentElement.appendChild(document.createElement('div'))).render(<DevicePanel />);
+}
