@@ -1,0 +1,37 @@
+/** Packages that publish only ES modules or TypeScript for React Native. */
+const UNTRANSPILED_PACKAGES = [
+  '@maplibre',
+  '@reduxjs',
+  'd3-',
+  'immer',
+  'phosphor-react-native',
+  'react-redux',
+];
+
+function createProject(platform) {
+  const preset = `jest-expo/${platform}`;
+  const [packagesPattern, ...otherPatterns] = require(`${preset}/jest-preset`).transformIgnorePatterns;
+  return {
+    preset,
+    displayName: platform,
+    roots: ['<rootDir>/test/screens'],
+    setupFiles: ['<rootDir>/test/screens/support/mockNativeModules.ts'],
+    setupFilesAfterEnv: ['<rootDir>/test/screens/support/resetPhone.ts'],
+    transformIgnorePatterns: [
+      packagesPattern.replace('(?!(', `(?!(${UNTRANSPILED_PACKAGES.join('|')}|`),
+      ...otherPatterns,
+    ],
+    moduleNameMapper: {
+      // The file that Metro resolves. The CommonJS build lacks some of its worklets.
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+      '\\.(pmtiles|pbf)$': '<rootDir>/test/screens/nativeModules/assetModule.js',
+    },
+  };
+}
+
+module.exports = {
+  // The first test of a run includes compiling the app.
+  testTimeout: 180_000,
+  projects: ['ios', 'android'].map(createProject),
+};

@@ -1,0 +1,2 @@
+// Metro turns an imported asset into a numeric ID.
+module.exports = 1;
