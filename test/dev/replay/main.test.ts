@@ -1,8 +1,8 @@
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 import { expect, test } from 'vitest';
+import { createSubscription } from '../../factories/subscription';
 import { createRegions } from '../../factories/weather';
-import { OFFICE_SUBSCRIPTION } from '../officeSubscription';
 import { writeRecording } from '../writeRecording';
 
 function runReplayCommand(subscriptions: object[]) {
@@ -20,16 +20,16 @@ function runReplayCommand(subscriptions: object[]) {
 }
 
 test('prints one JSON line a push and nothing else', async () => {
-  const { stdout } = await runReplayCommand([OFFICE_SUBSCRIPTION]);
+  const { stdout } = await runReplayCommand([createSubscription({ psiAlert: true })]);
 
   expect(stdout).toBe(
-    '{"time":"2027-01-18T12:00:00+08:00","installId":"00000000-0000-4000-8000-000000000001",' +
+    '{"time":"2027-01-18T12:00:00+08:00","installId":"7c9e6679-7425-40de-944b-e07fc1f90ae7",' +
       '"title":"Haze alert: PSI 104","body":"Unhealthy in the west as of 12:00."}\n',
   );
 });
 
 test('exits with code 1 and names the invalid field of a subscription', async () => {
-  await expect(runReplayCommand([{ ...OFFICE_SUBSCRIPTION, platform: 'web' }])).rejects.toMatchObject({
+  await expect(runReplayCommand([{ ...createSubscription(), platform: 'web' }])).rejects.toMatchObject({
     code: 1,
     stdout: '',
     stderr: expect.stringContaining('0.platform'),

@@ -4,15 +4,19 @@ import { HOUR_MS } from '../../../core/time/durations';
 import { createTemporaryDatabase } from '../../../dev/database/createTemporaryDatabase';
 import { loadRecording } from '../../../dev/feed/recording/loadRecording';
 import { replayAlerts } from '../../../dev/replay/replayAlerts';
+import { createSubscription } from '../../factories/subscription';
 import { createReading, createRegions, NOON_MS } from '../../factories/weather';
-import { OFFICE_SUBSCRIPTION } from '../officeSubscription';
 import { writeRecording } from '../writeRecording';
 
 async function replayFiles(files: Parameters<typeof writeRecording>[0]) {
   const database = await createTemporaryDatabase();
   onTestFinished(database.drop);
   const recording = loadRecording(writeRecording(files));
-  return replayAlerts({ recording, subscriptions: [OFFICE_SUBSCRIPTION], databaseUrl: database.url });
+  return replayAlerts({
+    recording,
+    subscriptions: [createSubscription({ hotspotAlert: true })],
+    databaseUrl: database.url,
+  });
 }
 
 function createUniformImage(background: string) {

@@ -5,8 +5,8 @@ import {
   type TemporaryDatabase,
 } from '../../../dev/database/createTemporaryDatabase';
 import { type DevBackend, startDevBackend } from '../../../dev/server/startDevBackend';
+import { createSubscription, INSTALL_ID, INSTALL_SECRET } from '../../factories/subscription';
 import { NOON_MS } from '../../factories/weather';
-import { OFFICE_SUBSCRIPTION } from '../officeSubscription';
 
 let database: TemporaryDatabase;
 let backend: DevBackend;
@@ -26,7 +26,7 @@ async function getJson(path: string) {
 }
 
 function sendJson(method: string, url: string, body: object) {
-  const headers = { 'content-type': 'application/json', authorization: `Bearer ${'a'.repeat(64)}` };
+  const headers = { 'content-type': 'application/json', authorization: `Bearer ${INSTALL_SECRET}` };
   return fetch(url, { method, headers, body: JSON.stringify(body) });
 }
 
@@ -37,7 +37,7 @@ function sendCommand(command: object) {
 async function triggerRainPush() {
   backend.feed.setRainMode('dry');
   await backend.pollFeed();
-  await sendJson('PUT', `${backend.apiUrl}/v1/subscription`, OFFICE_SUBSCRIPTION);
+  await sendJson('PUT', `${backend.apiUrl}/v1/subscription`, createSubscription());
   backend.feed.setRainMode('everywhere');
   await backend.runAlertCycle();
 }
@@ -60,10 +60,7 @@ test('advances the clock only for a cycle after the first', async () => {
 });
 
 test.each([
-  [
-    `installId=${OFFICE_SUBSCRIPTION.installId}`,
-    [{ id: 1, title: 'Rain started near Office', channelId: 'rain' }],
-  ],
+  [`installId=${INSTALL_ID}`, [{ id: 1, title: 'Rain started near Office', channelId: 'rain' }]],
   ['installId=other', []],
   ['pushToken=other', []],
   ['afterId=1', []],
