@@ -1,6 +1,8 @@
 import type { ComponentType } from 'react';
 import type { SwitchProps } from 'react-native';
+import type { EntitlementGateway } from '../core/ads/entitlementGateway';
 import type { Clock } from '../core/time/clock';
+import type { AdGateway } from './ads';
 import type { AppLifecycle, HapticsService, NetworkMonitor, RandomGenerator, SpeechService } from './device';
 import type { LocationService } from './location';
 import type { MapService } from './map';
@@ -23,6 +25,9 @@ export interface StoreServices {
   lifecycle: AppLifecycle;
   location: LocationService;
   notifications: NotificationService;
+  ads?: Pick<AdGateway, 'showInterstitial'>;
+  /** Without it, the app offers no purchase. */
+  entitlements?: EntitlementGateway;
 }
 
 /** Everything that the app takes from the phone. An entry point builds it and passes it to `AppRoot`. */
@@ -31,6 +36,8 @@ export interface PlatformServices extends StoreServices {
   haptics: HapticsService;
   speech: SpeechService;
   map: MapService;
+  /** Without it, the app shows no ads and no banner slot. */
+  ads?: AdGateway;
   /** Gives Android's Back button to `listener` in place of the navigator. */
   interceptBackButton: (listener: () => void) => Unsubscribe;
   openSystemSettings: () => void;

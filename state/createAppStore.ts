@@ -1,6 +1,8 @@
 import { configureStore, createListenerMiddleware, type Store } from '@reduxjs/toolkit';
 import { type Persistor, persistStore } from 'redux-persist';
 import type { StoreServices } from '../platform/services';
+import { startEntitlementChecks } from './ads/startEntitlementChecks';
+import { startInterstitials } from './ads/startInterstitials';
 import { startSubscriptionSync } from './alerts/startSubscriptionSync';
 import { api } from './api/api';
 import { appBackgrounded, appLaunched, saveFailed, saveSucceeded } from './device/deviceSlice';
@@ -72,6 +74,8 @@ export async function createAppStore(services: StoreServices, options: StoreOpti
   startRadarFileSync(context);
   startPositionRefresh(context);
   startSubscriptionSync(context);
+  startEntitlementChecks(context);
+  startInterstitials(context);
   store.dispatch(appLaunched());
   return store;
 }

@@ -2,6 +2,8 @@ import { combineReducers, type Reducer, type StateFromReducersMapObject } from '
 import { persistReducer } from 'redux-persist';
 import { SECOND_MS } from '../core/time/durations';
 import type { KeyValueStorage } from '../platform/storage';
+import { entitlementStatusSlice } from './ads/entitlementSlice';
+import { purchaseSlice } from './ads/purchaseSlice';
 import { alertsSlice } from './alerts/alertsSlice';
 import { api } from './api/api';
 import { deviceSlice } from './device/deviceSlice';
@@ -20,7 +22,9 @@ const transientReducers = {
   [api.reducerPath]: api.reducer,
   alerts: alertsSlice.reducer,
   device: deviceSlice.reducer,
+  entitlementStatus: entitlementStatusSlice.reducer,
   map: mapSlice.reducer,
+  purchase: purchaseSlice.reducer,
   radarFiles: radarFilesSlice.reducer,
   radarPlayback: radarPlaybackSlice.reducer,
   selectedLocationId: selectedLocationSlice.reducer,

@@ -1,0 +1,43 @@
+import { type EntitlementStatus, GRACE_PERIOD_DAYS } from '../../core/ads/entitlement';
+import { formatSingaporeTime } from '../../core/time/singaporeTime';
+import type { BadgeProps } from '../components/Badge';
+
+export interface EntitlementTexts {
+  title: string;
+  message: string;
+  badge?: BadgeProps;
+}
+
+const OFFER_MESSAGE = 'No banner and no full-screen ads. Billed yearly by your app store.';
+
+export const PENDING_PURCHASE_TEXTS: EntitlementTexts = {
+  title: 'Waiting for approval',
+  message: 'Ads will go away as soon as the store confirms your payment.',
+  badge: { label: 'Pending', tone: 'warning' },
+};
+
+export function describeEntitlement(status: EntitlementStatus, expiresAt: string | null): EntitlementTexts {
+  const expiryDate = expiresAt && formatSingaporeTime(Date.parse(expiresAt), 'D MMM YYYY');
+  switch (status) {
+    case 'none':
+      return { title: 'More map, no ads', message: OFFER_MESSAGE };
+    case 'active':
+      return {
+        title: expiryDate ? `Ad-free until ${expiryDate}` : 'Ads are off',
+        message: 'Thank you for supporting Raintree.',
+        badge: { label: 'Active', tone: 'accent' },
+      };
+    case 'expired':
+      return {
+        title: `Ad-free ended on ${expiryDate}`,
+        message: OFFER_MESSAGE,
+        badge: { label: 'Expired', tone: 'neutral' },
+      };
+    case 'unverified':
+      return {
+        title: "Can't confirm your purchase",
+        message: `Ads are back after ${GRACE_PERIOD_DAYS} days without reaching the store. Go online to turn them off again.`,
+        badge: { label: 'Paused', tone: 'warning' },
+      };
+  }
+}
