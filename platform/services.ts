@@ -10,6 +10,7 @@ import type { NotificationService } from './notifications';
 import type { FileCache, KeyValueStorage } from './storage';
 import type { Unsubscribe } from './unsubscribe';
 import type { Confirmation, PagerProps } from './views';
+import type { WidgetService } from './widget';
 
 /** What the store needs. None of it depends on React. */
 export interface StoreServices {
@@ -25,6 +26,7 @@ export interface StoreServices {
   lifecycle: AppLifecycle;
   location: LocationService;
   notifications: NotificationService;
+  widget: WidgetService;
   ads?: Pick<AdGateway, 'showInterstitial'>;
   /** Without it, the app offers no purchase. */
   entitlements?: EntitlementGateway;

@@ -15,6 +15,7 @@ import { startRadarFileSync } from './radar/startRadarFileSync';
 import { createRootReducer, type RootState } from './rootReducer';
 import type { AppDispatch, StoreContext } from './types';
 import { startWeatherRefresh } from './weather/startWeatherRefresh';
+import { startWidgetSync } from './widget/startWidgetSync';
 
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 
@@ -74,6 +75,7 @@ export async function createAppStore(services: StoreServices, options: StoreOpti
   startRadarFileSync(context);
   startPositionRefresh(context);
   startSubscriptionSync(context);
+  startWidgetSync(context);
   startEntitlementChecks(context);
   startInterstitials(context);
   store.dispatch(appLaunched());

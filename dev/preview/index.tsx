@@ -34,6 +34,7 @@ const services: PlatformServices = {
   lifecycle,
   location,
   notifications: createNotificationService(apiUrl),
+  widget: { showTimeline: async () => undefined },
   haptics: { playEffect: () => undefined },
   speech: createSpeechService(),
   map,

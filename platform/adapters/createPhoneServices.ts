@@ -15,7 +15,8 @@ import { createNotificationService } from './notifications';
 import { speech } from './speech';
 import { createFileCache, secureStorage } from './storage';
 
-export function createPhoneServices(apiUrl: string): PlatformServices {
+/** The entry point adds the widget service, which lives beside its views in widget/. */
+export function createPhoneServices(apiUrl: string): Omit<PlatformServices, 'widget'> {
   return {
     apiUrl,
     appVersion: Constants.expoConfig?.version ?? '',

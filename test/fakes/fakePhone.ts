@@ -6,6 +6,7 @@ import type { PermissionStatus } from '../../platform/permission';
 import type { StoreServices } from '../../platform/services';
 import type { KeyValueStorage } from '../../platform/storage';
 import { FAKE_API_URL, FakeApi } from './fakeApi';
+import { FakeWidget } from './fakeWidget';
 
 export class FakePermission {
   status: PermissionStatus = 'undetermined';
@@ -27,6 +28,7 @@ export class FakePermission {
 /** The state of a phone, which outlasts a launch of the app, and the `StoreServices` that act on it. */
 export class FakePhone {
   api = new FakeApi();
+  widget = new FakeWidget();
   storageItems = new Map<string, string>();
   secureItems = new Map<string, string>();
   radarFiles = new Map<string, Uint8Array>();
@@ -43,6 +45,7 @@ export class FakePhone {
     apiUrl: FAKE_API_URL,
     fetch: this.api.fetch,
     clock: systemClock,
+    widget: this.widget,
     storage: this.createStorage(this.storageItems),
     secureStorage: this.createStorage(this.secureItems),
     radarFiles: {

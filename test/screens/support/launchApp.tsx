@@ -48,7 +48,7 @@ export async function launchApp(
   if (Object.keys(userDataSeed).length > 0) {
     phone.storageItems.set(USER_DATA_STORAGE_KEY, serializeUserData(userDataSeed));
   }
-  const services = { ...createPhoneServices(FAKE_API_URL), ...extraServices };
+  const services = { ...createPhoneServices(FAKE_API_URL), widget: phone.widget, ...extraServices };
   renderRouter('./app', {
     initialUrl: path,
     wrapper: ({ children }) => <AppProviders services={services}>{children}</AppProviders>,
