@@ -6,11 +6,18 @@ import { createPhoneServices } from '../../platform/adapters/createPhoneServices
 import type { PlatformServices } from '../../platform/services';
 import { createDevServerClock } from '../fakes/devServerClock';
 import { subscribeToDevPushes } from '../fakes/devServerPushes';
+import { createDevServerTestStore } from '../fakes/devServerTestStore';
+import { createTestAds } from '../fakes/testAds';
+import { createTestStoreGateway } from '../fakes/testStoreGateway';
 import { DEV_API_PORT } from '../ports';
+import { registerTestStoreMenu } from './registerTestStoreMenu';
 
 const apiUrl = `http://${new URL(`http://${Constants.expoConfig?.hostUri}`).hostname}:${DEV_API_PORT}`;
 const phoneServices = createPhoneServices(apiUrl);
 const pushToken = `dev-${phoneServices.notifications.devicePlatform}`;
+const clock = createDevServerClock(apiUrl);
+const testStore = createDevServerTestStore(apiUrl);
+const { ads, InterstitialHost } = createTestAds(phoneServices.network);
 
 // A dev push becomes a local notification, so its display and its tap take the production path.
 subscribeToDevPushes(apiUrl, pushToken, ({ title, body, deepLink, channelId }) => {
@@ -19,8 +26,16 @@ subscribeToDevPushes(apiUrl, pushToken, ({ title, body, deepLink, channelId }) =
 
 const services: PlatformServices = {
   ...phoneServices,
-  clock: createDevServerClock(apiUrl),
+  clock,
+  ads,
+  entitlements: createTestStoreGateway(testStore, { clock, network: phoneServices.network }),
   notifications: { ...phoneServices.notifications, getPushToken: async () => pushToken },
 };
 
-registerRootComponent(() => <AppRoot services={services} />);
+void registerTestStoreMenu(testStore, clock);
+registerRootComponent(() => (
+  <>
+    <AppRoot services={services} />
+    <InterstitialHost />
+  </>
+));

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { createRoot } from 'react-dom/client';
+import type { Clock } from '../../core/time/clock';
 import { getPreviewDevice, updatePreviewDevice } from './previewDevice';
+import { TestStoreControls } from './TestStoreControls';
 
 const TOGGLES = [
   { key: 'isAirplaneModeOn', label: 'Airplane mode' },
@@ -9,7 +11,7 @@ const TOGGLES = [
   { key: 'isStorageFull', label: 'Storage full' },
 ] as const;
 
-function DevicePanel(): ReactElement {
+function DevicePanel({ clock }: { clock: Clock }): ReactElement {
   return (
     <aside className="device-panel">
       <strong>Simulated phone</strong>
@@ -23,11 +25,14 @@ function DevicePanel(): ReactElement {
           {label}
         </label>
       ))}
+      <TestStoreControls clock={clock} />
     </aside>
   );
 }
 
 /** The body is the phone's screen, so the panel is mounted beside it. */
-export function mountDevicePanel(): void {
-  createRoot(document.documentElement.appendChild(document.createElement('div'))).render(<DevicePanel />);
+export function mountDevicePanel(clock: Clock): void {
+  createRoot(document.documentElement.appendChild(document.createElement('div'))).render(
+    <DevicePanel clock={clock} />,
+  );
 }

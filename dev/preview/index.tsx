@@ -5,6 +5,8 @@ import { AppRoot } from '../../bootstrap/AppRoot';
 import { random } from '../../platform/adapters/device';
 import type { PlatformServices } from '../../platform/services';
 import { createDevServerClock } from '../fakes/devServerClock';
+import { createTestAds } from '../fakes/testAds';
+import { createTestStoreGateway } from '../fakes/testStoreGateway';
 import { DEV_API_PORT } from '../ports';
 import { mountDevicePanel } from './DevicePanel';
 import { getPreviewDevice } from './previewDevice';
@@ -17,9 +19,11 @@ import { PreviewSwitch } from './standIns/PreviewSwitch';
 import { createSpeechService } from './standIns/speech';
 import { createImageCache, createLocalStorage } from './standIns/storage';
 import { showSystemBanner } from './standIns/systemBanner';
+import { testStore } from './standIns/testStore';
 
 const apiUrl = getPreviewDevice().apiUrl ?? `http://${window.location.hostname}:${DEV_API_PORT}`;
 const clock = createDevServerClock(apiUrl);
+const { ads, InterstitialHost } = createTestAds(network);
 
 const services: PlatformServices = {
   apiUrl,
@@ -38,6 +42,10 @@ const services: PlatformServices = {
   haptics: { playEffect: () => undefined },
   speech: createSpeechService(),
   map,
+  ...(getPreviewDevice().hasAdGateways && {
+    ads,
+    entitlements: createTestStoreGateway(testStore, { clock, network }),
+  }),
   interceptBackButton: () => () => undefined,
   openSystemSettings: () =>
     showSystemBanner('System settings', 'Use the simulated phone panel beside the app.'),
@@ -46,5 +54,12 @@ const services: PlatformServices = {
   Switch: PreviewSwitch,
 };
 
-mountDevicePanel();
-void clock.firstSync.then(() => registerRootComponent(() => <AppRoot services={services} />));
+mountDevicePanel(clock);
+void clock.firstSync.then(() =>
+  registerRootComponent(() => (
+    <>
+      <AppRoot services={services} />
+      <InterstitialHost />
+    </>
+  )),
+);

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { coordinateSchema } from '../../core/geography/coordinate';
 import type { Unsubscribe } from '../../platform/unsubscribe';
+import { testStoreStateSchema } from '../fakes/testStoreState';
 
 export const PREVIEW_DEVICE_STORAGE_KEY = 'preview:device';
 export const PREVIEW_DEVICE_EVENT = 'previewdevicechange';
@@ -18,6 +19,9 @@ const previewDeviceSchema = z.object({
   position: coordinateSchema.default({ lat: 1.2931, lon: 103.852 }),
   /** The deep link of the notification whose tap launches the app. */
   launchDeepLink: z.string().nullable().default(null),
+  /** False launches the app as the production entry point does, without ads or a store. */
+  hasAdGateways: z.boolean().default(true),
+  ...testStoreStateSchema.shape,
 });
 export type PreviewDevice = z.infer<typeof previewDeviceSchema>;
 
