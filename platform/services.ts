@@ -8,6 +8,7 @@ import type { LocationService } from './location';
 import type { MapService } from './map';
 import type { NotificationService } from './notifications';
 import type { FileCache, KeyValueStorage } from './storage';
+import type { TimePickerService } from './timePicker';
 import type { Unsubscribe } from './unsubscribe';
 import type { Confirmation, PagerProps } from './views';
 import type { WidgetService } from './widget';
@@ -38,6 +39,7 @@ export interface PlatformServices extends StoreServices {
   haptics: HapticsService;
   speech: SpeechService;
   map: MapService;
+  timePicker: TimePickerService;
   /** Without it, the app shows no ads and no banner slot. */
   ads?: AdGateway;
   /** Gives Android's Back button to `listener` in place of the navigator. */

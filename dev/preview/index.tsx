@@ -16,6 +16,7 @@ import { map } from './standIns/map';
 import { createNotificationService } from './standIns/notifications';
 import { PreviewPager } from './standIns/PreviewPager';
 import { PreviewSwitch } from './standIns/PreviewSwitch';
+import { PreviewTimePicker } from './standIns/PreviewTimePicker';
 import { createSpeechService } from './standIns/speech';
 import { createImageCache, createLocalStorage } from './standIns/storage';
 import { showSystemBanner } from './standIns/systemBanner';
@@ -42,6 +43,7 @@ const services: PlatformServices = {
   haptics: { playEffect: () => undefined },
   speech: createSpeechService(),
   map,
+  timePicker: { type: 'inline', InlinePicker: PreviewTimePicker },
   ...(getPreviewDevice().hasAdGateways && {
     ads,
     entitlements: createTestStoreGateway(testStore, { clock, network }),

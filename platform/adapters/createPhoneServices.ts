@@ -14,6 +14,7 @@ import { NativePager } from './NativePager';
 import { createNotificationService } from './notifications';
 import { speech } from './speech';
 import { createFileCache, secureStorage } from './storage';
+import { timePicker } from './timePicker';
 
 /** The entry point adds the widget service, which lives beside its views in widget/. */
 export function createPhoneServices(apiUrl: string): Omit<PlatformServices, 'widget'> {
@@ -38,6 +39,7 @@ export function createPhoneServices(apiUrl: string): Omit<PlatformServices, 'wid
       RasterOverlay: NativeRasterOverlay,
       PointOverlay: NativePointOverlay,
     },
+    timePicker,
     interceptBackButton,
     openSystemSettings: () => void Linking.openSettings(),
     showConfirmation,

@@ -2,6 +2,10 @@
 export const turboModules = {
   MLRNCameraModule: { setStop: jest.fn() },
   MLRNLogModule: { onLog: () => ({ remove: jest.fn() }), setLogLevel: jest.fn() },
+  RNCTimePicker: { open: jest.fn() },
+  RNCDatePicker: {},
+  RNCMaterialDatePicker: {},
+  RNCMaterialTimePicker: {},
 };
 
 export function findTurboModule(name: string) {
