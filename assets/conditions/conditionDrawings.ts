@@ -185,7 +185,11 @@ const DRAWINGS: Record<IconName, (palette: Palette) => string[]> = {
 };
 
 /** `colorScheme` is that of the surface behind the icon. */
-export function createConditionSvg(iconName: IconName, colorScheme: 'light' | 'dark'): string {
+export function createConditionSvg(
+  iconName: IconName,
+  colorScheme: 'light' | 'dark',
+  opacity: number = 1,
+): string {
   const elements = DRAWINGS[iconName](PALETTES[colorScheme]);
-  return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 64 64">${elements.join('')}</svg>`;
+  return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 64 64"><g opacity="${opacity}">${elements.join('')}</g></svg>`;
 }

@@ -4,6 +4,7 @@ import { scheduleNotificationAsync } from 'expo-notifications';
 import { AppRoot } from '../../bootstrap/AppRoot';
 import { createPhoneServices } from '../../platform/adapters/createPhoneServices';
 import type { PlatformServices } from '../../platform/services';
+import { registerWidgetRefresh, widget } from '../../widget/phoneWidget';
 import { createDevServerClock } from '../fakes/devServerClock';
 import { subscribeToDevPushes } from '../fakes/devServerPushes';
 import { createDevServerTestStore } from '../fakes/devServerTestStore';
@@ -26,6 +27,7 @@ subscribeToDevPushes(apiUrl, pushToken, ({ title, body, deepLink, channelId }) =
 
 const services: PlatformServices = {
   ...phoneServices,
+  widget,
   clock,
   ads,
   entitlements: createTestStoreGateway(testStore, { clock, network: phoneServices.network }),
@@ -33,6 +35,7 @@ const services: PlatformServices = {
 };
 
 void registerTestStoreMenu(testStore, clock);
+registerWidgetRefresh(services);
 registerRootComponent(() => (
   <>
     <AppRoot services={services} />

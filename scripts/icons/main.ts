@@ -1,8 +1,9 @@
 import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
+import { CONDITION_ICON_NAMES, createConditionSvg } from '../../assets/conditions/conditionDrawings';
 import { APP_ICON, TRANSPARENT_APP_IMAGES } from './appDrawings';
 import { rasterizeDrawing } from './drawing';
-import { COLOR_SCHEMES, createMapDrawings } from './mapDrawings';
+import { COLOR_SCHEMES, convertToKebabCase, createMapDrawings } from './mapDrawings';
 
 const ASSETS_DIRECTORY = path.join(__dirname, '../../assets');
 
@@ -11,6 +12,9 @@ const PIXEL_DENSITIES = [
   { scale: 2, suffix: '@2x' },
   { scale: 3, suffix: '@3x' },
 ];
+
+// The medium iOS widget's icon, on a 3x screen.
+const WIDGET_ICON_SIZE_PX = 228;
 
 async function writeMapImages(): Promise<void> {
   for (const colorScheme of COLOR_SCHEMES) {
@@ -34,4 +38,16 @@ async function writeAppImages(): Promise<void> {
   }
 }
 
-void Promise.all([writeMapImages(), writeAppImages()]);
+async function writeWidgetIcons(): Promise<void> {
+  for (const colorScheme of COLOR_SCHEMES) {
+    const outputDirectory = path.join(ASSETS_DIRECTORY, 'widget', colorScheme);
+    await mkdir(outputDirectory, { recursive: true });
+    for (const iconName of CONDITION_ICON_NAMES) {
+      const content = createConditionSvg(iconName, colorScheme);
+      const image = rasterizeDrawing({ width: WIDGET_ICON_SIZE_PX, height: WIDGET_ICON_SIZE_PX, content }, 1);
+      await image.toFile(path.join(outputDirectory, `${convertToKebabCase(iconName)}.png`));
+    }
+  }
+}
+
+void Promise.all([writeMapImages(), writeAppImages(), writeWidgetIcons()]);

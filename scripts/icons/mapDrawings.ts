@@ -80,7 +80,7 @@ function drawRegionCard(color: string, colorScheme: ColorScheme): Drawing {
   return { width: 88, height: 56, content };
 }
 
-function convertToKebabCase(name: string): string {
+export function convertToKebabCase(name: string): string {
   return name.replace(/[A-Z]/g, (letter) => `-${letter.toLowerCase()}`);
 }
 
