@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { InfoIcon } from 'phosphor-react-native/src/icons/Info';
 import type { ReactElement } from 'react';
+import { AdRemovalCard } from '../ads/AdRemovalCard';
 import { SyncNotices } from '../alerts/SyncNotices';
 import { Card } from '../components/Card';
 import { LinkRow } from '../components/ListRow';
@@ -16,6 +17,7 @@ export function SettingsScreen(): ReactElement {
       <ScreenScrollView>
         <AlertsSection />
         <MapSection />
+        <AdRemovalCard />
         <Card>
           <LinkRow
             icon={<SettingIcon glyph={InfoIcon} />}
