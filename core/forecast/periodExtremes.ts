@@ -1,0 +1,27 @@
+import type { ForecastPeriod } from './forecastPeriods';
+
+/** Nine hours to each side in 3-hour periods, which leaves about one high and one low a day. */
+const NEIGHBOUR_COUNT = 3;
+
+export function listTemperatures(periods: readonly ForecastPeriod[]): number[] {
+  return periods.flatMap(({ weather }) => weather?.temperatureCelsius ?? []);
+}
+
+/** Returns whether the period at `index` is the warmest or coolest near it. The earliest wins a tie. */
+export function isTemperatureExtreme(periods: readonly ForecastPeriod[], index: number): boolean {
+  const temperature = periods[index]?.weather?.temperatureCelsius;
+  if (temperature === undefined) {
+    return false;
+  }
+  const earlierValues = listTemperatures(periods.slice(Math.max(0, index - NEIGHBOUR_COUNT), index));
+  const laterValues = listTemperatures(periods.slice(index + 1, index + 1 + NEIGHBOUR_COUNT));
+  const isMaximum = temperature > Math.max(...earlierValues) && temperature >= Math.max(...laterValues);
+  const isMinimum = temperature < Math.min(...earlierValues) && temperature <= Math.min(...laterValues);
+  return isMaximum || isMinimum;
+}
+
+/** Returns the earliest period with the most rain, or undefined when all are dry. */
+export function findWettestPeriod(periods: readonly ForecastPeriod[]): ForecastPeriod | undefined {
+  const maximumRainMm = Math.max(...periods.map(({ weather }) => weather?.rainMm ?? 0));
+  return maximumRainMm > 0 ? periods.find(({ weather }) => weather?.rainMm === maximumRainMm) : undefined;
+}

@@ -1,0 +1,58 @@
+import type { ForecastPeriod } from '../../../core/forecast/forecastPeriods';
+import {
+  findWettestPeriod,
+  isTemperatureExtreme,
+  listTemperatures,
+} from '../../../core/forecast/periodExtremes';
+import { formatRainTotal } from '../../../core/forecast/periodTexts';
+import { formatTemperature } from '../../../core/weather/formatValues';
+
+export const CHART_HEIGHT = 176;
+/** The rain bars stand on this line, and the time labels are below it. */
+export const BASELINE_Y = 154;
+
+const CURVE_CENTER_Y = 58;
+const CURVE_HEIGHT = 56;
+const MAX_BAR_HEIGHT = 42;
+const MIN_BAR_HEIGHT = 4;
+
+// The scales have a minimum span, so that a drizzle or a change of one degree does not fill the chart.
+const MIN_TEMPERATURE_SPAN_CELSIUS = 4;
+const MIN_RAIN_SPAN_MM = 5;
+
+/** The centre of a period. A period without weather has only `x`. */
+export interface ChartPoint {
+  x: number;
+  temperatureY?: number;
+  temperatureLabel?: string;
+  /** Zero for a dry period. */
+  barHeight?: number;
+  rainLabel?: string;
+}
+
+export function createChartPoints(periods: readonly ForecastPeriod[], width: number): ChartPoint[] {
+  const temperatures = listTemperatures(periods);
+  const minimumCelsius = Math.min(...temperatures);
+  const maximumCelsius = Math.max(...temperatures);
+  const centerCelsius = (minimumCelsius + maximumCelsius) / 2;
+  const spanCelsius = Math.max(maximumCelsius - minimumCelsius, MIN_TEMPERATURE_SPAN_CELSIUS);
+  const wettestPeriod = findWettestPeriod(periods);
+  const rainSpanMm = Math.max(wettestPeriod?.weather?.rainMm ?? 0, MIN_RAIN_SPAN_MM);
+
+  return periods.map((period, index) => {
+    const x = ((index + 0.5) / periods.length) * width;
+    if (period.weather === undefined) {
+      return { x };
+    }
+    const { temperatureCelsius, rainMm } = period.weather;
+    return {
+      x,
+      temperatureY: CURVE_CENTER_Y - ((temperatureCelsius - centerCelsius) / spanCelsius) * CURVE_HEIGHT,
+      barHeight: rainMm > 0 ? Math.max((rainMm / rainSpanMm) * MAX_BAR_HEIGHT, MIN_BAR_HEIGHT) : 0,
+      temperatureLabel: isTemperatureExtreme(periods, index)
+        ? formatTemperature(temperatureCelsius)
+        : undefined,
+      rainLabel: period === wettestPeriod ? `${formatRainTotal(period.weather)} mm` : undefined,
+    };
+  });
+}
