@@ -5,6 +5,7 @@ import { startEntitlementChecks } from './ads/startEntitlementChecks';
 import { startInterstitials } from './ads/startInterstitials';
 import { startSubscriptionSync } from './alerts/startSubscriptionSync';
 import { api } from './api/api';
+import { startAstronomyPrefetch } from './astronomy/startAstronomyPrefetch';
 import { appBackgrounded, appLaunched, saveFailed, saveSucceeded } from './device/deviceSlice';
 import { startDeviceMonitoring } from './device/startDeviceMonitoring';
 import { startPositionRefresh } from './location/locationThunks';
@@ -72,6 +73,7 @@ export async function createAppStore(services: StoreServices, options: StoreOpti
   };
   await startDeviceMonitoring(context);
   startWeatherRefresh(context);
+  startAstronomyPrefetch(context);
   startRadarFileSync(context);
   startPositionRefresh(context);
   startSubscriptionSync(context);

@@ -6,6 +6,7 @@ import { entitlementStatusSlice } from './ads/entitlementSlice';
 import { purchaseSlice } from './ads/purchaseSlice';
 import { alertsSlice } from './alerts/alertsSlice';
 import { api } from './api/api';
+import { selectedDateSlice } from './astronomy/selectedDateSlice';
 import { deviceSlice } from './device/deviceSlice';
 import { selectedLocationSlice } from './location/locationSlice';
 import { mapSlice } from './map/mapSlice';
@@ -27,6 +28,7 @@ const transientReducers = {
   purchase: purchaseSlice.reducer,
   radarFiles: radarFilesSlice.reducer,
   radarPlayback: radarPlaybackSlice.reducer,
+  selectedDate: selectedDateSlice.reducer,
   selectedLocationId: selectedLocationSlice.reducer,
   toast: toastSlice.reducer,
 };

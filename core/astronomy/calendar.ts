@@ -1,5 +1,8 @@
-import { addDays } from '../time/singaporeTime';
+import { DAY_MS } from '../time/durations';
+import { addDays, getStartOfDayMs } from '../time/singaporeTime';
 import { ASTRONOMY_DATE_RANGE, isDateInRange } from './dateRange';
+
+export const DAYS_PER_WEEK = 7;
 
 /** Returns the month that contains `date`, as "2027-01". */
 export function getMonth(date: string): string {
@@ -22,4 +25,26 @@ export function listDatesOfMonth(month: string): string[] {
 export function listMonthsOfDates(firstDate: string, dayCount: number): string[] {
   const dates = listDates(firstDate, dayCount).filter((date) => isDateInRange(date, ASTRONOMY_DATE_RANGE));
   return [...new Set(dates.map(getMonth))];
+}
+
+export function addMonths(month: string, monthCount: number): string {
+  const firstDay = new Date(`${month}-01T00:00:00Z`);
+  firstDay.setUTCMonth(firstDay.getUTCMonth() + monthCount);
+  return getMonth(firstDay.toISOString());
+}
+
+/** Negative when `endDate` is before `startDate`. */
+export function countDaysBetween(startDate: string, endDate: string): number {
+  return (getStartOfDayMs(endDate) - getStartOfDayMs(startDate)) / DAY_MS;
+}
+
+/** Returns 0 for a Monday and 6 for a Sunday. */
+export function getWeekdayIndex(date: string): number {
+  return (new Date(`${date}T00:00:00Z`).getUTCDay() + DAYS_PER_WEEK - 1) % DAYS_PER_WEEK;
+}
+
+/** Returns the times from 00:00 to 24:00 on `date`, inclusive, `intervalMs` apart. */
+export function listTimesOfDate(date: string, intervalMs: number): number[] {
+  const startMs = getStartOfDayMs(date);
+  return Array.from({ length: DAY_MS / intervalMs + 1 }, (_, index) => startMs + index * intervalMs);
 }

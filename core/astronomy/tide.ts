@@ -23,3 +23,11 @@ export type TideCycle = z.infer<typeof tideCycleSchema>;
 export function formatTideHeight(heightMeters: number): string {
   return `${(Math.round(heightMeters * 10) / 10).toFixed(1)} m`;
 }
+
+/** Returns the lowest and the highest of `tides`, or undefined when it is empty. */
+export function findTideExtremes(tides: readonly Tide[]): { lowest: Tide; highest: Tide } | undefined {
+  const sortedTides = [...tides].sort((first, second) => first.height - second.height);
+  const [lowest] = sortedTides;
+  const highest = sortedTides.at(-1);
+  return lowest && highest && { lowest, highest };
+}

@@ -1,9 +1,11 @@
 import { combineReducers } from '@reduxjs/toolkit';
 import { getStoredState } from 'redux-persist';
 import { z } from 'zod';
+import { astronomyCacheSchema } from '../../core/astronomy/astronomyCache';
 import { coordinateSchema } from '../../core/geography/coordinate';
 import { weatherCacheSchema } from '../../core/weather/weatherCache';
 import type { KeyValueStorage } from '../../platform/storage';
+import { astronomySlice } from '../astronomy/astronomySlice';
 import { gpsPositionSlice } from '../location/locationSlice';
 import { weatherSlice } from '../weather/weatherSlice';
 
@@ -11,6 +13,7 @@ export const CACHE_FORMAT = { key: 'cache', version: 1 };
 
 const storedCacheSchema = z.object({
   weather: weatherCacheSchema,
+  astronomy: astronomyCacheSchema,
   gpsPosition: coordinateSchema.nullable(),
   _persist: z.object({ version: z.literal(CACHE_FORMAT.version), rehydrated: z.boolean() }),
 });
@@ -18,6 +21,7 @@ export type StoredCache = z.infer<typeof storedCacheSchema>;
 
 export const cacheReducer = combineReducers({
   weather: weatherSlice.reducer,
+  astronomy: astronomySlice.reducer,
   gpsPosition: gpsPositionSlice.reducer,
 });
 

@@ -11,6 +11,7 @@ import {
   createRegions,
   NOON_MS,
 } from '../factories/weather';
+import { ASTRONOMY_ROUTES } from './astronomyRoutes';
 
 export const FAKE_API_URL = 'https://api.raintree.test';
 
@@ -54,6 +55,7 @@ export class FakeApi {
   rainState: RainState = 'dry';
   routes: Record<string, Route> = {
     ...createWeatherRoutes(),
+    ...ASTRONOMY_ROUTES,
     '/v1/subscription': (request: Request) => this.handleSubscriptionRequest(request),
   };
 
