@@ -45,7 +45,7 @@ const DeleteAction = styled(Touchable)`
   background-color: ${({ theme }) => theme.colors.destructive};
 `;
 
-/** Screen readers reach Delete through the sheet that the card opens. */
+/** The sheet that the card opens also has Delete, for those who cannot swipe. */
 export function BookmarkCard({ bookmark, nowcast, onPress }: BookmarkCardProps): ReactElement {
   const dispatch = useAppDispatch();
   const { id, name, rainAlert, lastRainState } = bookmark;

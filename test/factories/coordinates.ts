@@ -1,0 +1,10 @@
+export const JOHOR_BAHRU = { lat: 1.4655, lon: 103.7578 };
+export const BEDOK_JETTY = { lat: 1.3063, lon: 103.9418 };
+
+/** Tuas, Pulau Tekong, Sembawang and Pulau Semakau. */
+export const ISLAND_EXTREMES = [
+  { lat: 1.29, lon: 103.61 },
+  { lat: 1.41, lon: 104.08 },
+  { lat: 1.47, lon: 103.82 },
+  { lat: 1.19, lon: 103.77 },
+];
