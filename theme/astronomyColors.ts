@@ -3,6 +3,7 @@ import type { ColorScheme } from './colors';
 /** For artwork on navy, which is the same in both colour schemes. */
 export const SKY_COLORS = {
   night: '#0E2447',
+  tile: '#081730',
   day: '#2F7FC1',
   star: '#FFFFFF',
   sunDisc: '#FFD666',
@@ -39,3 +40,11 @@ export const TIDE_COLORS: Record<ColorScheme, { curve: string; water: string; ni
   light: { curve: '#1A8FC2', water: '#4FC3F0', night: 'rgba(12, 37, 71, 0.06)' },
   dark: { curve: '#4FC3F0', water: '#2193DB', night: 'rgba(2, 9, 24, 0.36)' },
 };
+
+export const TIDE_CYCLE_COLORS = { spring: '#2193DB', neap: '#E8A94E' };
+
+/** The sky from sunset to sunrise. Twilight takes about a tenth of a Singapore night at each end. */
+export const NIGHT_GRADIENT = {
+  colors: ['#8A5560', '#2C4585', SKY_COLORS.tile, SKY_COLORS.tile, '#2C4585', '#8A5560'],
+  locations: [0, 0.04, 0.13, 0.87, 0.96, 1],
+} as const;

@@ -33,3 +33,9 @@ export const planetSchema = z.object({
   visibility: planetVisibilitySchema.nullable(),
 });
 export type Planet = z.infer<typeof planetSchema>;
+
+export type VisiblePlanet = Planet & { visibility: PlanetVisibility };
+
+export function listVisiblePlanets(planets: readonly Planet[]): VisiblePlanet[] {
+  return planets.filter((planet): planet is VisiblePlanet => planet.visibility !== null);
+}

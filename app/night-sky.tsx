@@ -1,0 +1,1 @@
+export { NightSkyScreen as default } from '../ui/astronomy/nightSky/NightSkyScreen';

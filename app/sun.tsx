@@ -1,0 +1,1 @@
+export { SunScreen as default } from '../ui/astronomy/sun/SunScreen';

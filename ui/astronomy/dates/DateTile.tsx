@@ -1,0 +1,55 @@
+import { memo, type ReactElement } from 'react';
+import { styled } from 'styled-components/native';
+import { RADII, SPACING } from '../../../theme/metrics';
+import { GradientFill } from '../../components/GradientFill';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { formatDate } from '../astronomyTexts';
+import { MoonPhaseIcon } from '../moon/MoonPhaseIcon';
+import { describeDate } from './describeDate';
+import type { AstroDaySummary } from '../../../core/astronomy/astroDay';
+
+export const TILE_WIDTH = 48;
+
+interface DateTileProps {
+  date: string;
+  summary: AstroDaySummary | undefined;
+  isToday: boolean;
+  isSelected: boolean;
+  onSelect: (date: string) => void;
+}
+
+export const Tile = styled(Touchable)`
+  align-items: center;
+  justify-content: center;
+  width: ${TILE_WIDTH}px;
+  padding: ${SPACING.sm}px 0px;
+  border-radius: ${RADII.callout}px;
+  background-color: ${({ theme }) => theme.colors.surface};
+`;
+
+export const DateTile = memo(function DateTile({
+  date,
+  summary,
+  isToday,
+  isSelected,
+  onSelect,
+}: DateTileProps): ReactElement {
+  return (
+    <Tile
+      role="radio"
+      aria-label={describeDate(date, isToday, summary)}
+      aria-checked={isSelected}
+      onPress={() => onSelect(date)}
+    >
+      {isSelected && <GradientFill gradient="selected" radius={RADII.callout} />}
+      <Text variant="micro" color={isSelected ? 'onAccent' : 'textSecondary'}>
+        {isToday ? 'Today' : formatDate(date, 'ddd')}
+      </Text>
+      <Text variant="value" color={isSelected ? 'onAccent' : 'textHeading'}>
+        {formatDate(date, 'D')}
+      </Text>
+      <MoonPhaseIcon phase={summary?.moonPhase} size={17} />
+    </Tile>
+  );
+});

@@ -1,0 +1,71 @@
+import { WavesIcon } from 'phosphor-react-native/src/icons/Waves';
+import type { ReactElement } from 'react';
+import type { AstroDay } from '../../../core/astronomy/astroDay';
+import { formatEventTime } from '../../../core/astronomy/eventTime';
+import { formatTideHeight, type Tide } from '../../../core/astronomy/tide';
+import { getNextTides } from '../../../core/astronomy/tideLevel';
+import { Card } from '../../components/Card';
+import { CardHeader } from '../../components/CardHeader';
+import { Column } from '../../components/Flex';
+import { Stat, StatRow } from '../../components/StatRow';
+import { Text } from '../../components/Text';
+import { formatDate, getEventDate } from '../astronomyTexts';
+import { CardSummary } from '../CardSummary';
+import { DayChart } from '../chart/DayChart';
+import { useTimeCursor } from '../TimeCursor';
+import { useSelectedDate } from '../useSelectedDate';
+import { TIDE_CHART } from './tideChart';
+import { NO_TIDES_SUMMARY, summarizeTideAtTime, summarizeTideDay, TIDE_TYPE_LABELS } from './tideTexts';
+
+/** Returns "High", or "High · Tue" for a tide after `date`. */
+function formatTideLabel({ type, time }: Tide, date: string): string {
+  const tideDate = getEventDate(time);
+  return tideDate === date
+    ? TIDE_TYPE_LABELS[type]
+    : `${TIDE_TYPE_LABELS[type]} · ${formatDate(tideDate, 'ddd')}`;
+}
+
+function TideAtCursor({ day }: { day: AstroDay }): ReactElement {
+  const { today } = useSelectedDate();
+  const { timeMs } = useTimeCursor();
+  const summary = timeMs === undefined ? summarizeTideDay(day, today) : summarizeTideAtTime(day, timeMs);
+  const tides = timeMs === undefined ? day.tides : getNextTides(day, timeMs);
+  return (
+    <>
+      <CardSummary {...summary} />
+      <DayChart definition={TIDE_CHART} day={day} summary={summary} />
+      <StatRow>
+        {tides.map((tide) => (
+          <Stat
+            key={tide.time}
+            label={formatTideLabel(tide, day.date)}
+            value={formatEventTime(tide.time)}
+            detail={formatTideHeight(tide.height)}
+          />
+        ))}
+      </StatRow>
+    </>
+  );
+}
+
+export function TideCard({
+  day,
+  onOpenDetails,
+}: {
+  day: AstroDay;
+  onOpenDetails?: () => void;
+}): ReactElement {
+  return (
+    <Card>
+      <CardHeader title="Tide · Tanjong Pagar" icon={WavesIcon} onOpenDetails={onOpenDetails} />
+      {day.tides.length > 0 ? (
+        <TideAtCursor day={day} />
+      ) : (
+        <Column $gap="xxs" $padding="lg" style={{ paddingTop: 0 }}>
+          <Text variant="value">{NO_TIDES_SUMMARY.headline}</Text>
+          <Text color="textSecondary">{NO_TIDES_SUMMARY.detail}</Text>
+        </Column>
+      )}
+    </Card>
+  );
+}

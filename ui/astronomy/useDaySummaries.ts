@@ -1,0 +1,14 @@
+import type { AstroDaySummary } from '../../core/astronomy/astroDay';
+import { listMonthsOfDates } from '../../core/astronomy/calendar';
+import { type AstronomyQuery, useAstronomy } from './useAstronomy';
+
+/** Returns the summaries of `dayCount` dates from `firstDate`. They must lie within two months. */
+export function useDaySummaries(firstDate: string, dayCount: number): AstronomyQuery<AstroDaySummary[]> {
+  const firstMonth = useAstronomy('month', firstDate);
+  const lastMonth = useAstronomy('month', `${listMonthsOfDates(firstDate, dayCount).at(-1)}-01`);
+  if (firstMonth.data === undefined || lastMonth.data === undefined) {
+    return { data: undefined, hasFailed: firstMonth.hasFailed || lastMonth.hasFailed };
+  }
+  const days = [...new Set([firstMonth.data, lastMonth.data])].flatMap((month) => month.days);
+  return { data: days.filter(({ date }) => date >= firstDate).slice(0, dayCount), hasFailed: false };
+}
