@@ -4,6 +4,7 @@ import { CONDITION_ICON_NAMES, createConditionSvg } from '../../assets/condition
 import { APP_ICON, TRANSPARENT_APP_IMAGES } from './appDrawings';
 import { rasterizeDrawing } from './drawing';
 import { COLOR_SCHEMES, convertToKebabCase, createMapDrawings } from './mapDrawings';
+import { writePickerImages } from './writePickerImages';
 
 const ASSETS_DIRECTORY = path.join(__dirname, '../../assets');
 
@@ -50,4 +51,9 @@ async function writeWidgetIcons(): Promise<void> {
   }
 }
 
-void Promise.all([writeMapImages(), writeAppImages(), writeWidgetIcons()]);
+void Promise.all([
+  writeMapImages(),
+  writeAppImages(),
+  writeWidgetIcons(),
+  writePickerImages(path.join(ASSETS_DIRECTORY, 'widget')),
+]);

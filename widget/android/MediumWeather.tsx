@@ -4,7 +4,7 @@ import type { WeatherContent } from '../../core/widget/widgetContent';
 import type { LayoutProps } from './layoutProps';
 import { WidgetText } from './WidgetText';
 
-const ROW_STYLE = { width: 'match_parent', flexDirection: 'row', alignItems: 'center', flexGap: 10 } as const;
+const ROW_STYLE = { width: 'match_parent', flexDirection: 'row', alignItems: 'center', flexGap: 8 } as const;
 
 export function MediumWeather({ content, palette, iconSvg }: LayoutProps<WeatherContent>): ReactElement {
   const { locationName, temperature, nowcast, psi, updateTime } = content;
@@ -22,9 +22,9 @@ export function MediumWeather({ content, palette, iconSvg }: LayoutProps<Weather
         />
       </FlexWidget>
       <FlexWidget style={{ ...ROW_STYLE, height: 0, flex: 1 }}>
-        <SvgWidget svg={iconSvg} style={{ width: 72, height: 72 }} />
+        <SvgWidget svg={iconSvg} style={{ width: 64, height: 64 }} />
         <FlexWidget style={{ width: 0, flex: 1 }}>
-          <WidgetText text={temperature.text} size={46} weight="extrabold" color={palette.temperature} />
+          <WidgetText text={temperature.text} size={44} weight="extrabold" color={palette.temperature} />
           <WidgetText text={nowcast.text} size={13} weight="semibold" color={palette.nowcast} maxLines={3} />
         </FlexWidget>
         <FlexWidget style={{ alignItems: 'flex-end' }}>

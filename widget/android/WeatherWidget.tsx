@@ -6,10 +6,12 @@ import type { WidgetContent } from '../../core/widget/widgetContent';
 import type { ColorScheme } from '../../theme/colors';
 import { RADII, SPACING } from '../../theme/metrics';
 import { createWidgetPalette } from '../widgetPalette';
+import type { WidgetSize } from './layoutProps';
 import { MediumWeather } from './MediumWeather';
 import { Message } from './Message';
 import { SmallWeather } from './SmallWeather';
 
+const SMALL_MIN_WIDTH_DP = 155;
 const MEDIUM_MIN_WIDTH_DP = 270;
 
 interface WeatherWidgetProps {
@@ -19,12 +21,19 @@ interface WeatherWidgetProps {
   widthDp: number;
 }
 
+function getWidgetSize(widthDp: number): WidgetSize {
+  if (widthDp >= MEDIUM_MIN_WIDTH_DP) {
+    return 'medium';
+  }
+  return widthDp >= SMALL_MIN_WIDTH_DP ? 'small' : 'narrow';
+}
+
 /** The widget library calls these components as plain functions, so they cannot use hooks. */
 export function WeatherWidget({ content, colorScheme, widthDp }: WeatherWidgetProps): ReactElement {
   const palette = createWidgetPalette(content, colorScheme);
   const iconSvg = createConditionSvg(content.iconName, colorScheme, palette.iconOpacity);
-  const isSmall = widthDp < MEDIUM_MIN_WIDTH_DP;
-  const Weather = isSmall ? SmallWeather : MediumWeather;
+  const size = getWidgetSize(widthDp);
+  const Weather = size === 'medium' ? MediumWeather : SmallWeather;
   return (
     <FlexWidget
       clickAction="OPEN_URI"
@@ -33,7 +42,7 @@ export function WeatherWidget({ content, colorScheme, widthDp }: WeatherWidgetPr
       style={{
         width: 'match_parent',
         height: 'match_parent',
-        padding: isSmall ? SPACING.md : SPACING.lg,
+        padding: size === 'narrow' ? SPACING.md : SPACING.lg,
         borderRadius: RADII.card,
         backgroundGradient: {
           from: palette.backgroundTop,
@@ -43,9 +52,9 @@ export function WeatherWidget({ content, colorScheme, widthDp }: WeatherWidgetPr
       }}
     >
       {content.kind === 'weather' ? (
-        <Weather content={content} palette={palette} iconSvg={iconSvg} />
+        <Weather content={content} palette={palette} iconSvg={iconSvg} size={size} />
       ) : (
-        <Message content={content} palette={palette} iconSvg={iconSvg} />
+        <Message content={content} palette={palette} iconSvg={iconSvg} size={size} />
       )}
     </FlexWidget>
   );

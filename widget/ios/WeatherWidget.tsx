@@ -103,7 +103,7 @@ export function WeatherWidget(
         <HStack spacing={0}>
           {renderText(temperature.text, 40, 'bold', appearance.temperature)}
           <Spacer minLength={0} />
-          {renderIcon(44)}
+          {renderIcon(42)}
         </HStack>
         {renderNowcast(nowcast.text)}
         <Spacer minLength={0} />
@@ -122,7 +122,9 @@ export function WeatherWidget(
         <HStack spacing={0}>
           {renderText(content.locationName, 15, 'bold', appearance.heading)}
           <Spacer minLength={12} />
-          {renderText(`Updated ${updateTime.text}`, 12, 'regular', appearance.updateTime)}
+          <HStack modifiers={[layoutPriority(1)]}>
+            {renderText(`Updated ${updateTime.text}`, 12, 'regular', appearance.updateTime)}
+          </HStack>
         </HStack>
         <HStack spacing={10} modifiers={[frame({ maxHeight: Infinity })]}>
           {renderIcon(76)}
@@ -145,13 +147,20 @@ export function WeatherWidget(
   }
 
   function renderMessage({ title, hint }: MessageContent): ReactElement {
-    return (
+    const lines = (
       <VStack alignment="leading" spacing={2}>
+        {renderText(title, isSmall ? 15 : 22, 'bold', appearance.heading)}
+        {renderText(hint, isSmall ? 12 : 14, 'regular', appearance.secondary)}
+      </VStack>
+    );
+    return (
+      <VStack alignment="leading" spacing={0}>
         {renderText(content.locationName, isSmall ? 14 : 15, 'bold', appearance.heading)}
-        <Spacer minLength={0} />
-        {renderIcon(44)}
-        {renderText(title, isSmall ? 15 : 17, 'bold', appearance.heading)}
-        {renderText(hint, isSmall ? 12 : 13, 'regular', appearance.secondary)}
+        <HStack spacing={10} modifiers={[frame({ maxHeight: Infinity })]}>
+          {renderIcon(isSmall ? 52 : 76)}
+          {!isSmall && lines}
+        </HStack>
+        {isSmall && lines}
       </VStack>
     );
   }
