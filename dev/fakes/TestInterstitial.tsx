@@ -29,7 +29,7 @@ export function TestInterstitial({ onClose }: { onClose: () => void }): ReactEle
         <Container $grow $gap="md" $padding="xxl" $align="center" $justify="center">
           <Badge label="Ad" />
           <Text variant="headline">Test interstitial</Text>
-          <Text align="center">A full-screen ad from the ad network appears here.</Text>
+          <Text align="center">A full-screen ad appears here.</Text>
           <CloseButton role="button" onPress={onClose}>
             <Text variant="label" color="onAccent">
               Close ad

@@ -11,7 +11,7 @@ import { Text } from '../components/Text';
 
 const Container = styled.View`
   align-items: center;
-  padding-top: ${SPACING.xs}px;
+  padding-top: ${SPACING.sm}px;
 `;
 
 /** A strip of fixed height, so the map stays still as an ad loads or fails. The ad covers the app's name. */
@@ -19,7 +19,7 @@ export function BannerSlot({ gateway }: { gateway: AdGateway }): ReactElement {
   const insets = useSafeAreaInsets();
   const areAdsAllowed = useAppSelector(selectAreAdsAllowed);
   return (
-    <Container testID="banner-slot" style={{ paddingBottom: Math.max(insets.bottom, SPACING.xs) }}>
+    <Container testID="banner-slot" style={{ paddingBottom: Math.max(insets.bottom, SPACING.sm) }}>
       <View style={BANNER_SIZE}>
         <Column aria-hidden $align="center" $justify="center" style={StyleSheet.absoluteFill}>
           <Text variant="section">Raintree</Text>
