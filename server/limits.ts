@@ -8,6 +8,9 @@ export interface ServerLimits {
   writesPerMinutePerInstall: number;
   /** The installs in one transaction of the alert cycle. A larger batch delays API requests. */
   batchSize: number;
+  /** With several batches in progress, PostgreSQL, the rules and the relay work at the same time. */
+  batchConcurrency: number;
+  /** The pushes in flight for one batch. */
   sendConcurrency: number;
   /** A cycle starts no batch after this duration, so that it ends before the next cycle. */
   cycleTimeoutMs: number;
@@ -17,7 +20,8 @@ export const DEFAULT_LIMITS: ServerLimits = {
   feedTimeoutMs: 8 * SECOND_MS,
   writesPerMinutePerAddress: 1200,
   writesPerMinutePerInstall: 60,
-  batchSize: 500,
-  sendConcurrency: 256,
+  batchSize: 250,
+  batchConcurrency: 2,
+  sendConcurrency: 128,
   cycleTimeoutMs: 240 * SECOND_MS,
 };

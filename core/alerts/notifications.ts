@@ -1,5 +1,5 @@
 import { createBookmarkDeepLink, createLayerDeepLink } from '../deepLinks';
-import { HOUR_MS, MINUTE_MS } from '../time/durations';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time/durations';
 import { formatDayAndMonth, formatTimeOfDay, getStartOfDayMs } from '../time/singaporeTime';
 import { findBand, PSI_BANDS } from '../weather/bands';
 import type { HotspotCount, RegionIndex } from '../weather/schemas';
@@ -20,6 +20,16 @@ const INTENSITY_LABELS: Record<RainIntensity, string> = {
   heavy: 'Heavy rain',
 };
 
+const timeTextByMinute = new Map<number, string>();
+
+/** A squall formats the same few times for every bookmark. The cache has at most 1,440 entries. */
+function formatCachedTime(timeMs: number): string {
+  const minute = Math.floor((timeMs % DAY_MS) / MINUTE_MS);
+  const timeText = timeTextByMinute.get(minute) ?? formatTimeOfDay(timeMs);
+  timeTextByMinute.set(minute, timeText);
+  return timeText;
+}
+
 function createRainNotification(bookmarkId: string, title: string, body: string): AlertNotification {
   return {
     title,
@@ -39,8 +49,8 @@ export function createRainStartNotification(
   // A deferred start can become due in a dry cycle, before the state turns dry.
   const body =
     observation.rainState === 'raining'
-      ? `${INTENSITY_LABELS[observation.intensity]} as of ${formatTimeOfDay(observation.timeMs)}.`
-      : `Rain easing as of ${formatTimeOfDay(nowMs)}.`;
+      ? `${INTENSITY_LABELS[observation.intensity]} as of ${formatCachedTime(observation.timeMs)}.`
+      : `Rain easing as of ${formatCachedTime(nowMs)}.`;
   return createRainNotification(id, `Rain started near ${name}`, body);
 }
 
@@ -48,12 +58,16 @@ export function createRainStopNotification(
   { id, name }: SubscribedBookmark,
   drySinceMs: number,
 ): AlertNotification {
-  return createRainNotification(id, `Rain stopped near ${name}`, `Dry since ${formatTimeOfDay(drySinceMs)}.`);
+  return createRainNotification(
+    id,
+    `Rain stopped near ${name}`,
+    `Dry since ${formatCachedTime(drySinceMs)}.`,
+  );
 }
 
 export function createPsiNotification({ region, psi24h, timestamp }: RegionIndex): AlertNotification {
   const regionName = region === 'central' ? 'central region' : region;
-  const timeOfDay = formatTimeOfDay(Date.parse(timestamp));
+  const timeOfDay = formatCachedTime(Date.parse(timestamp));
   return {
     title: `Haze alert: PSI ${Math.round(psi24h)}`,
     body: `${findBand(PSI_BANDS, psi24h).label} in the ${regionName} as of ${timeOfDay}.`,

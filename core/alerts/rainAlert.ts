@@ -30,6 +30,15 @@ export function createRainAlertState(
   return { rainState, drySinceMs: null, lastNotifiedState: rainState, lastSentAtMs };
 }
 
+export function isSameRainAlertState(first: RainAlertState, second: RainAlertState): boolean {
+  return (
+    first.rainState === second.rainState &&
+    first.drySinceMs === second.drySinceMs &&
+    first.lastNotifiedState === second.lastNotifiedState &&
+    first.lastSentAtMs === second.lastSentAtMs
+  );
+}
+
 function applyObservation(state: RainAlertState, observedState: RainState, nowMs: number): RainAlertState {
   if (state.rainState === 'unknown') {
     return createRainAlertState(observedState, state.lastSentAtMs);

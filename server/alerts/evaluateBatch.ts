@@ -3,7 +3,7 @@ import { evaluateHotspotAlert } from '../../core/alerts/hotspotAlert';
 import type { AlertNotification } from '../../core/alerts/notifications';
 import { evaluatePsiAlert } from '../../core/alerts/psiAlert';
 import { isWithinQuietHours } from '../../core/alerts/quietHours';
-import { evaluateRainAlert } from '../../core/alerts/rainAlert';
+import { evaluateRainAlert, isSameRainAlertState } from '../../core/alerts/rainAlert';
 import { observeRain } from '../../core/alerts/rainObservation';
 import type { StoredBookmark } from '../subscriptions/bookmarkRepository';
 import type { StoredInstall } from '../subscriptions/installRepository';
@@ -49,7 +49,7 @@ export function evaluateBatch(
     const observation = observeRain(rainData, bookmark, bookmark.alertState.rainState);
     const result = evaluateRainAlert({ bookmark, observation, state: bookmark.alertState, nowMs, isQuiet });
     addPush(install, result.notification);
-    if (!isDeepStrictEqual(result.state, bookmark.alertState)) {
+    if (!isSameRainAlertState(result.state, bookmark.alertState)) {
       changes.changedBookmarks.push({ ...bookmark, alertState: result.state });
     }
   }

@@ -3,14 +3,14 @@ import memoizeOne from 'memoize-one';
 import pMap from 'p-map';
 import type { PushSender, SendResult } from '../../core/alerts/pushGateway';
 import { formatTimestamp } from '../../core/time/singaporeTime';
+import type { StoredInstall } from '../subscriptions/installRepository';
 import type { PendingPush } from './evaluateBatch';
 
 export type SendCounts = Record<SendResult, number>;
 
 /** Sends the pushes of one cycle, each at most once, behind a circuit breaker. */
 export interface PushDispatcher {
-  /** Resolves to the result of each push, in order. */
-  sendPushes(pushes: PendingPush[]): Promise<SendResult[]>;
+  sendPushes(pushes: PendingPush[]): Promise<{ unregisteredInstalls: StoredInstall[] }>;
   /** True after `concurrency` consecutive sends found the relay unavailable. Later pushes are dropped. */
   isRelayDown(): boolean;
   getSendCounts(): SendCounts;
@@ -61,7 +61,11 @@ export function createPushDispatcher({
   }
 
   return {
-    sendPushes: (pushes) => pMap(pushes, sendPush, { concurrency }),
+    async sendPushes(pushes) {
+      const results = await pMap(pushes, sendPush, { concurrency });
+      const unregisteredPushes = pushes.filter((_, index) => results[index] === 'unregistered');
+      return { unregisteredInstalls: unregisteredPushes.map(({ install }) => install) };
+    },
     isRelayDown,
     getSendCounts: () => sendCounts,
   };

@@ -1,14 +1,14 @@
 import type { FastifyBaseLogger } from 'fastify';
+import pMap from 'p-map';
 import type { PushSender } from '../../core/alerts/pushGateway';
 import type { Clock } from '../../core/time/clock';
 import type { Database } from '../database/createDatabase';
 import type { WeatherSources } from '../feed/weatherFeed';
 import type { ServerLimits } from '../limits';
-import { deleteUnregisteredInstalls, type KeyRange } from '../subscriptions/installRepository';
+import { deleteUnregisteredInstalls, type KeyRange, listKeyRanges } from '../subscriptions/installRepository';
 import { pollAlertConditions } from './alertConditions';
 import { commitBatch } from './commitBatch';
-import { completeRun, startRun } from './cycleProgressRepository';
-import type { PendingPush } from './evaluateBatch';
+import { saveProgress, startRun } from './cycleProgressRepository';
 import { createPushDispatcher, type SendCounts } from './pushDispatcher';
 
 type StopReason = 'timedOut' | 'relayUnavailable' | 'aborted' | 'superseded';
@@ -28,19 +28,28 @@ interface CycleDependencies {
   logger: FastifyBaseLogger;
 }
 
-/** Evaluates every install once, starting where the previous cycle stopped and wrapping around. */
+function rotateRanges(ranges: KeyRange[], cursorKey: number): KeyRange[] {
+  return [
+    ...ranges.filter(({ lastKey }) => lastKey > cursorKey),
+    ...ranges.filter(({ lastKey }) => lastKey <= cursorKey),
+  ];
+}
+
+/** Polls the alert sources, then evaluates every install once and sends its pushes. */
 export async function runAlertCycle(
   { database, sources, pushSender, clock, limits, logger }: CycleDependencies,
   cycleTimeMs: number,
   signal?: AbortSignal,
 ): Promise<CycleSummary> {
-  const { batchSize, cycleTimeoutMs, sendConcurrency } = limits;
+  const { batchSize, batchConcurrency, sendConcurrency, cycleTimeoutMs } = limits;
   const deadlineMs = clock.getNowMs() + cycleTimeoutMs;
+  const progress = await startRun(database);
   const conditions = await pollAlertConditions(sources, cycleTimeMs);
+  const ranges = rotateRanges(await listKeyRanges(database, batchSize), progress.cursorKey);
   const dispatcher = createPushDispatcher({ pushSender, cycleTimeMs, concurrency: sendConcurrency, logger });
-  const { runNumber, cursorKey } = await startRun(database);
+  let stopReason = findStopReason();
   let installCount = 0;
-  let firstBatchLastKey: number | undefined;
+  let lastStartedRange: KeyRange | undefined;
 
   function findStopReason(): StopReason | undefined {
     if (signal?.aborted) {
@@ -52,36 +61,34 @@ export async function runAlertCycle(
     return clock.getNowMs() >= deadlineMs ? 'timedOut' : undefined;
   }
 
-  async function deliverPushes(pushes: PendingPush[]): Promise<void> {
-    const results = await dispatcher.sendPushes(pushes);
-    const unregisteredInstalls = pushes
-      .filter((_, index) => results[index] === 'unregistered')
-      .map(({ install }) => install);
+  async function processRange(range: KeyRange): Promise<void> {
+    stopReason ??= findStopReason();
+    if (stopReason !== undefined) {
+      return;
+    }
+    lastStartedRange = range;
+    const batch = await commitBatch(database, { runNumber: progress.runNumber, range, conditions });
+    if (batch === 'superseded') {
+      stopReason = 'superseded';
+      return;
+    }
+    installCount += batch.installCount;
+    const { unregisteredInstalls } = await dispatcher.sendPushes(batch.pushes);
     await deleteUnregisteredInstalls(database, unregisteredInstalls);
   }
 
-  /** Resolves to undefined when the whole range was evaluated. */
-  async function processRange(fullRange: KeyRange): Promise<StopReason | undefined> {
-    let range = fullRange;
-    while (findStopReason() === undefined) {
-      const batch = await commitBatch(database, { runNumber, range, batchSize, conditions });
-      if (batch.status !== 'committed') {
-        return batch.status === 'superseded' ? 'superseded' : undefined;
-      }
-      await deliverPushes(batch.pushes);
-      installCount += batch.installCount;
-      firstBatchLastKey ??= batch.lastKey;
-      range = { ...range, firstKey: batch.lastKey + 1 };
-    }
-    return findStopReason();
-  }
+  await pMap(ranges, processRange, { concurrency: batchConcurrency });
 
-  const stopReason =
-    (await processRange({ firstKey: cursorKey + 1, lastKey: Number.MAX_SAFE_INTEGER })) ??
-    (await processRange({ firstKey: 1, lastKey: cursorKey }));
   if (stopReason === undefined) {
     // The first batch of this cycle becomes the last of the next, so that no install is always last.
-    await completeRun(database, { runNumber, cursorKey: firstBatchLastKey ?? 0 }, cycleTimeMs);
+    await saveProgress(database, {
+      ...progress,
+      cursorKey: ranges[0]?.lastKey ?? 0,
+      lastCompletedCycleMs: cycleTimeMs,
+    });
+  } else if (lastStartedRange !== undefined) {
+    // The next cycle starts with the installs that this one did not reach.
+    await saveProgress(database, { ...progress, cursorKey: lastStartedRange.lastKey });
   }
 
   const summary: CycleSummary = {

@@ -2,7 +2,7 @@ import type { FastifyInstance } from 'fastify';
 import type { Clock } from '../../core/time/clock';
 import { SECOND_MS } from '../../core/time/durations';
 import { formatTimestamp } from '../../core/time/singaporeTime';
-import { findLastCompletedCycleMs } from '../alerts/cycleProgressRepository';
+import { readProgress } from '../alerts/cycleProgressRepository';
 import type { Database } from '../database/createDatabase';
 import type { FeedSource } from '../feed/feedSource';
 import type { WeatherSources } from '../feed/weatherFeed';
@@ -25,7 +25,7 @@ interface SourceHealth {
 
 async function getDatabaseHealth(database: Database): Promise<DatabaseHealth> {
   try {
-    const cycleTimeMs = await findLastCompletedCycleMs(database);
+    const { lastCompletedCycleMs: cycleTimeMs } = await readProgress(database);
     return { database: 'up', lastCompletedCycle: cycleTimeMs === null ? null : formatTimestamp(cycleTimeMs) };
   } catch {
     return { database: 'down', lastCompletedCycle: null };

@@ -1,7 +1,6 @@
 import { Pool } from 'undici';
 import type { PushSender, SendResult } from '../../core/alerts/pushGateway';
 import { SECOND_MS } from '../../core/time/durations';
-import { DEFAULT_LIMITS } from '../limits';
 
 const DEFAULT_TIMEOUT_MS = 8 * SECOND_MS;
 
@@ -19,13 +18,13 @@ function getSendResult(statusCode: number): SendResult {
   return statusCode === 429 || statusCode >= 500 ? 'unavailable' : 'refused';
 }
 
-/** Posts each push as JSON to `pushRelayUrl`, once. */
+/** Posts each push as JSON to `pushRelayUrl`, once. It opens one connection for each concurrent send. */
 export function createRelayPushSender(
   pushRelayUrl: string,
   timeoutMs: number = DEFAULT_TIMEOUT_MS,
 ): RelayPushSender {
   const { origin, pathname, search } = new URL(pushRelayUrl);
-  const pool = new Pool(origin, { connections: DEFAULT_LIMITS.sendConcurrency, connectTimeout: timeoutMs });
+  const pool = new Pool(origin, { connectTimeout: timeoutMs });
 
   return {
     async send(installId, title, body, deliveryOptions) {

@@ -60,15 +60,21 @@ export async function findInstallCredentials(
   return credentials;
 }
 
-/** Locks the first `limit` installs of `range`. The lock on an install also guards its bookmarks. */
-export function lockInstalls(
-  transaction: Queryable,
-  range: KeyRange,
-  limit: number,
-): Promise<StoredInstall[]> {
+/** Splits all installs into ascending ranges of at most `batchSize` installs. */
+export function listKeyRanges(database: Queryable, batchSize: number): Promise<KeyRange[]> {
+  return database.query<KeyRange>(
+    `SELECT min(key) AS "firstKey", max(key) AS "lastKey"
+     FROM (SELECT key, (row_number() OVER (ORDER BY key) - 1) / $1 AS batch_index FROM installs) AS keys
+     GROUP BY batch_index ORDER BY batch_index`,
+    [batchSize],
+  );
+}
+
+/** The lock on an install also guards its bookmarks. */
+export function lockInstalls(transaction: Queryable, range: KeyRange): Promise<StoredInstall[]> {
   return transaction.query<StoredInstall>(
-    `SELECT ${INSTALL_COLUMNS} FROM installs WHERE key BETWEEN $1 AND $2 ORDER BY key LIMIT $3 FOR UPDATE`,
-    [range.firstKey, range.lastKey, limit],
+    `SELECT ${INSTALL_COLUMNS} FROM installs WHERE key BETWEEN $1 AND $2 ORDER BY key FOR UPDATE`,
+    [range.firstKey, range.lastKey],
   );
 }
 

@@ -4,7 +4,8 @@ import { OFFICE } from '../../factories/subscription';
 import { connectClient, createTestDatabase, waitForBlockedSessions } from '../testDatabase';
 import { startTestServer, type TestServer } from '../testServer';
 
-const limits = { batchSize: 2 };
+// One batch at a time makes the order of events deterministic.
+const limits = { batchSize: 2, batchConcurrency: 1 };
 
 /** Starts a server with five dry installs in three batches. Its next cycle sees rain. */
 async function startServerBeforeRain() {
@@ -28,8 +29,10 @@ function runDuringFirstSend(server: TestServer, operation: () => unknown): void 
 }
 
 describe('batches', () => {
-  test('evaluates every install once', async () => {
-    const { server } = await startServerBeforeRain();
+  test('evaluates every install once when batches run concurrently', async () => {
+    const server = await startTestServer({ limits: { batchSize: 2, batchConcurrency: 2 } });
+    await server.addInstalls(5);
+    server.feed.setRainfall(1);
 
     expect(await server.runNextCycle()).toEqual({
       outcome: 'completed',

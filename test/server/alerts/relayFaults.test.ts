@@ -3,7 +3,7 @@ import { createRelayPushSender } from '../../../server/push/createRelayPushSende
 import { startFakePushRelay } from '../../fakes/fakePushRelay';
 import { startTestServer } from '../testServer';
 
-const limits = { batchSize: 2, sendConcurrency: 2 };
+const limits = { batchSize: 2, batchConcurrency: 1, sendConcurrency: 2 };
 
 test.each(['hang', 503] as const)(
   'a relay whose response is %s loses one batch, and the next cycle sends the rest',
