@@ -10,13 +10,16 @@ const UNTRANSPILED_PACKAGES = [
 
 function createProject(platform) {
   const preset = `jest-expo/${platform}`;
-  const [packagesPattern, ...otherPatterns] = require(`${preset}/jest-preset`).transformIgnorePatterns;
+  const { transform, transformIgnorePatterns } = require(`${preset}/jest-preset`);
+  const [packagesPattern, ...otherPatterns] = transformIgnorePatterns;
   return {
     preset,
     displayName: platform,
     roots: ['<rootDir>/test/screens'],
     setupFiles: ['<rootDir>/test/screens/support/mockNativeModules.ts'],
     setupFilesAfterEnv: ['<rootDir>/test/screens/support/resetPhone.ts'],
+    // The preset's Babel pattern omits .mjs, which the d3 packages use.
+    transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: [
       packagesPattern.replace('(?!(', `(?!(${UNTRANSPILED_PACKAGES.join('|')}|`),
       ...otherPatterns,
