@@ -1,7 +1,7 @@
 import { type ConditionIconName, getConditionSeverity, getNowcastCondition } from '../weather/conditions';
 import type { Nowcast } from '../weather/currentConditions';
 
-export const SUMMARY_AREA_COUNT = 3;
+export const SUMMARY_AREA_COUNT = 2;
 
 export interface NowcastGroup {
   text: string;
@@ -31,7 +31,7 @@ export function groupNowcasts(nowcasts: readonly Nowcast[]): NowcastGroup[] {
   );
 }
 
-/** Returns "City, Bedok, Bishan and 8 more". `localArea` comes first if it is one of `areas`. */
+/** Returns "City, Bedok and 8 more". `localArea` comes first if it is one of `areas`. */
 export function summarizeAreas(areas: readonly string[], localArea: string): string {
   const orderedAreas = [
     ...areas.filter((area) => area === localArea),

@@ -60,7 +60,7 @@ export function AlertsSection(): ReactElement {
       <SwitchRow
         icon={<SettingIcon glyph={MoonIcon} />}
         title="Quiet hours"
-        subtitle="Haze alerts wait until they end; rain alerts are skipped"
+        subtitle="Haze and hotspot alerts wait; rain alerts are skipped"
         isOn={quietHours !== null}
         onChange={(isOn) => saveQuietHours(isOn ? INITIAL_QUIET_HOURS : null)}
       />

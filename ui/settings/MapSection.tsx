@@ -28,7 +28,7 @@ export function MapSection(): ReactElement {
       <SwitchRow
         icon={<SettingIcon glyph={SpeakerHighIcon} />}
         title="Text-to-speech"
-        subtitle="Tap the speaker to hear it"
+        subtitle="Reads the weather aloud"
         isOn={settings.tts}
         onChange={(tts) => changeSettings({ tts })}
       />

@@ -16,7 +16,7 @@ interface QuietHoursEditorProps {
 const Container = styled(Row)`
   flex-wrap: wrap;
   row-gap: 0px;
-  padding: ${SPACING.xs}px ${SPACING.xs}px ${SPACING.xs}px ${SPACING.lg + SETTING_ICON_SIZE + SPACING.md}px;
+  padding: ${SPACING.sm}px ${SPACING.xs}px ${SPACING.sm}px ${SPACING.lg + SETTING_ICON_SIZE + SPACING.md}px;
 `;
 
 function findErrorMessage(quietHours: QuietHours): string | undefined {

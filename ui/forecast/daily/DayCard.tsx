@@ -16,7 +16,8 @@ import { Text } from '../../components/Text';
 import { ConditionIcon } from '../../weather/ConditionIcon';
 import { TemperatureRange } from './TemperatureRange';
 
-const CONDITION_ICON_SIZE = 46;
+const CONDITION_ICON_SIZE = 42;
+const DATE_GAP = 6;
 
 interface DayCardProps {
   day: DailyForecast;
@@ -28,7 +29,7 @@ const Container = styled(Card)`
   flex-direction: row;
   align-items: center;
   gap: ${SPACING.sm}px;
-  padding: ${SPACING.md}px ${SPACING.lg}px ${SPACING.md}px ${SPACING.md}px;
+  padding: ${SPACING.lg}px ${SPACING.lg}px ${SPACING.lg}px ${SPACING.md}px;
 `;
 
 const Figures = styled(Column)`
@@ -52,26 +53,30 @@ export function DayCard({ day, rangeBar, isToday }: DayCardProps): ReactElement 
     <Container accessible role="group" aria-label={description}>
       <ConditionIcon name={condition} size={CONDITION_ICON_SIZE} />
       <Column $gap="xxs" $grow>
-        <Text variant="value">
-          {isToday ? 'Today' : formatSingaporeTime(dateMs, 'ddd')}
-          {!isToday && <Text variant="caption" weight="semibold">{` ${formatDayAndMonth(dateMs)}`}</Text>}
-        </Text>
+        <Row $align="baseline" style={{ flexWrap: 'wrap', columnGap: DATE_GAP }}>
+          <Text variant="value">{isToday ? 'Today' : formatSingaporeTime(dateMs, 'ddd')}</Text>
+          {!isToday && (
+            <Text variant="caption" weight="semibold">
+              {formatDayAndMonth(dateMs)}
+            </Text>
+          )}
+        </Row>
         <Text variant="caption">{getConditionLabel(condition)}</Text>
       </Column>
       <Figures $gap="xs">
         <TemperatureRange day={day} rangeBar={rangeBar} />
         <Row $justify="space-between" style={{ flexWrap: 'wrap' }}>
-          <Row $gap="xxs">
+          <Row $gap="xs">
             <Icon glyph={DropIcon} size="sm" weight="fill" color="rain" />
             <Text variant="caption" weight="semibold" color="textAccent" isTabular>
               {rainChance}
             </Text>
           </Row>
-          <Row $gap="xxs">
-            <Icon glyph={SunIcon} size="sm" weight="fill" color="sun" />
+          <Row $gap="xs">
             <Text variant="caption" weight="semibold" isTabular>
               {uvText}
             </Text>
+            <Icon glyph={SunIcon} size="sm" weight="fill" color="sun" />
           </Row>
         </Row>
       </Figures>

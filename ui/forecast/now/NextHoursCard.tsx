@@ -1,37 +1,40 @@
 import { ClockIcon } from 'phosphor-react-native/src/icons/Clock';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { type ForecastPeriod, hasAnyWeather } from '../../../core/forecast/forecastPeriods';
 import { describePeriod } from '../../../core/forecast/periodTexts';
 import { formatTimeOfDay } from '../../../core/time/singaporeTime';
-import { formatTemperature } from '../../../core/weather/formatValues';
+import { formatDecimal, formatTemperature, MISSING_VALUE_TEXT } from '../../../core/weather/formatValues';
 import { Card } from '../../components/Card';
 import { CardHeader } from '../../components/CardHeader';
 import { Skeleton } from '../../components/Skeleton';
 import { StatCell, StatRow } from '../../components/StatRow';
 import { Text } from '../../components/Text';
 import { ConditionIcon } from '../../weather/ConditionIcon';
-import { RainTotal } from '../RainTotal';
 import type { ForecastSource } from '../useForecastSource';
 import { SourceCardBody } from './SourceCardBody';
 
 const CONDITION_ICON_SIZE = 40;
-const CELL_CONTENT_HEIGHT = 106;
+const CELL_CONTENT_HEIGHT = 103;
 
 function HourCell({ period }: { period: ForecastPeriod }): ReactElement {
   const { startMs, weather } = period;
+  const hasRain = weather && weather.rainMm > 0;
   return (
     <StatCell accessible role="group" aria-label={describePeriod(period)}>
       <Text variant="caption" isTabular>
         {formatTimeOfDay(startMs)}
       </Text>
-      <View style={{ height: CONDITION_ICON_SIZE }}>
-        {weather && <ConditionIcon name={weather.iconName} size={CONDITION_ICON_SIZE} />}
-      </View>
+      <ConditionIcon name={weather?.iconName ?? 'unknown'} size={CONDITION_ICON_SIZE} />
       <Text variant="value" isTabular>
         {formatTemperature(weather?.temperatureCelsius)}
       </Text>
-      <RainTotal weather={weather} />
+      <Text
+        variant="caption"
+        weight={hasRain ? 'bold' : 'regular'}
+        color={hasRain ? 'textAccent' : 'textSecondary'}
+      >
+        {weather ? `${formatDecimal(weather.rainMm)} mm` : MISSING_VALUE_TEXT}
+      </Text>
     </StatCell>
   );
 }

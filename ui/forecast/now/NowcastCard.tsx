@@ -22,10 +22,12 @@ function NowcastDetails({ nowcast }: { nowcast: Nowcast }): ReactElement {
       <Row $gap="md">
         <Column $gap="xs" $grow>
           <Text variant="headline">{nowcast.text}</Text>
-          {/* No-break spaces keep the time range on one line. */}
-          <Text color="textSecondary">
-            {nowcast.area} · {startTime}&nbsp;to&nbsp;{endTime}
-          </Text>
+          <Row style={{ flexWrap: 'wrap', columnGap: SPACING.sm }}>
+            <Text weight="semibold">{nowcast.area}</Text>
+            <Text color="textSecondary">
+              {startTime} to {endTime}
+            </Text>
+          </Row>
         </Column>
         <ConditionIcon name={nowcast.iconName} size={CONDITION_ICON_SIZE} />
       </Row>

@@ -1,70 +1,93 @@
 import type { ReactElement } from 'react';
 import { styled } from 'styled-components/native';
 import type { ForecastPeriod } from '../../../core/forecast/forecastPeriods';
-import { describePeriod } from '../../../core/forecast/periodTexts';
+import { describePeriod, formatRainTotal } from '../../../core/forecast/periodTexts';
 import { formatSingaporeTime } from '../../../core/time/singaporeTime';
-import { formatInteger, formatTemperature } from '../../../core/weather/formatValues';
-import { RADII, SPACING } from '../../../theme/metrics';
-import { Row } from '../../components/Flex';
+import { getConditionLabel } from '../../../core/weather/conditions';
+import { formatInteger, formatTemperature, MISSING_VALUE_TEXT } from '../../../core/weather/formatValues';
+import { ICON_SIZES, RADII, SPACING } from '../../../theme/metrics';
+import { Column, Row } from '../../components/Flex';
 import { Skeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { ConditionIcon } from '../../weather/ConditionIcon';
 import { WindArrow } from '../../weather/WindArrow';
-import { RainTotal } from '../RainTotal';
 
-const CONDITION_ICON_SIZE = 32;
+const CONDITION_ICON_SIZE = 38;
+
+interface QuantityCellProps {
+  value: string | undefined;
+  unit: string;
+  isHighlighted?: boolean;
+}
 
 const Container = styled(Row)`
-  min-height: ${CONDITION_ICON_SIZE + 2 * SPACING.sm}px;
-  padding: ${SPACING.sm}px ${SPACING.lg}px;
+  padding: ${SPACING.sm}px ${SPACING.md}px;
 `;
 
-/** `$flex` is proportional to the column's widest value, so that all columns fit at large text sizes. */
-const Cell = styled(Row)<{ $flex: number }>`
-  flex: ${({ $flex }) => $flex};
+const Cell = styled.View`
+  min-width: 14%;
+  align-items: center;
 `;
+
+const ArrowCell = styled.View`
+  width: ${ICON_SIZES.sm}px;
+`;
+
+function QuantityCell({ value, unit, isHighlighted }: QuantityCellProps): ReactElement {
+  const color = isHighlighted ? 'textAccent' : 'textSecondary';
+  const weight = isHighlighted ? 'bold' : 'regular';
+  return (
+    <Cell>
+      <Text variant="label" weight={weight} color={color} isTabular>
+        {value ?? MISSING_VALUE_TEXT}
+      </Text>
+      {value !== undefined && (
+        <Text variant="micro" weight={weight} color={color}>
+          {unit}
+        </Text>
+      )}
+    </Cell>
+  );
+}
 
 export function PeriodRow({ period }: { period: ForecastPeriod }): ReactElement {
   const { startMs, endMs, weather } = period;
   return (
     <Container accessible role="group" aria-label={describePeriod(period)}>
-      <Cell $flex={16}>
-        <Text variant="label" isTabular>
-          {`${formatSingaporeTime(startMs, 'HH')}–${formatSingaporeTime(endMs, 'HH')}`}
-        </Text>
-      </Cell>
-      <Cell $flex={8}>{weather && <ConditionIcon name={weather.iconName} size={CONDITION_ICON_SIZE} />}</Cell>
-      <Cell $flex={11} $justify="flex-end">
+      <Row $gap="sm" $grow>
+        <ConditionIcon name={weather?.iconName ?? 'unknown'} size={CONDITION_ICON_SIZE} />
+        <Column $grow>
+          <Text variant="label" isTabular>
+            {`${formatSingaporeTime(startMs, 'HH')}–${formatSingaporeTime(endMs, 'HH')}`}
+          </Text>
+          <Text variant="caption">{weather ? getConditionLabel(weather.condition) : 'No forecast'}</Text>
+        </Column>
+      </Row>
+      <Cell>
         <Text variant="value" color="temperatureText" isTabular>
           {formatTemperature(weather?.temperatureCelsius)}
         </Text>
       </Cell>
-      <Cell $flex={18} $justify="flex-end">
-        <RainTotal weather={weather} />
-      </Cell>
-      <Cell $flex={6} $justify="flex-end">
-        {weather && <WindArrow {...weather.wind} />}
-      </Cell>
-      <Cell $flex={16} $justify="flex-end">
-        <Text variant="label" weight="regular" color="textBody" align="right" isTabular>
-          {formatInteger(weather?.wind.speedKmh)}
-          {weather && (
-            <Text variant="micro" weight="regular" color="textSecondary">
-              {' km/h'}
-            </Text>
-          )}
-        </Text>
-      </Cell>
+      <QuantityCell
+        value={weather && formatRainTotal(weather)}
+        unit="mm"
+        isHighlighted={weather && weather.rainMm > 0}
+      />
+      <QuantityCell value={weather && formatInteger(weather.wind.speedKmh)} unit="km/h" />
+      <ArrowCell>{weather && <WindArrow {...weather.wind} />}</ArrowCell>
     </Container>
   );
 }
 
 export function PeriodRowSkeleton(): ReactElement {
   return (
-    <Container $justify="space-between">
-      <Skeleton width="16%" height={SPACING.lg} />
+    <Container $gap="sm">
       <Skeleton width={CONDITION_ICON_SIZE} height={CONDITION_ICON_SIZE} radius={RADII.pill} />
-      <Skeleton width="63%" height={SPACING.lg} />
+      <Column $gap="xs" $grow>
+        <Skeleton width="40%" height={SPACING.lg} />
+        <Skeleton width="70%" height={SPACING.md} />
+      </Column>
+      <Skeleton width="45%" height={SPACING.xl} />
     </Container>
   );
 }

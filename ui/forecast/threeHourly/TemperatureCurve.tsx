@@ -2,7 +2,7 @@ import { area, curveMonotoneX } from 'd3-shape';
 import { Fragment, type ReactElement } from 'react';
 import { Circle, Defs, G, LinearGradient, Path, Stop } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
-import { TEMPERATURE_CURVE_COLOR } from '../../../theme/forecastColors';
+import { TEMPERATURE_CURVE_COLORS } from '../../../theme/forecastColors';
 import { SPACING } from '../../../theme/metrics';
 import { BASELINE_Y, type ChartPoint } from './chartGeometry';
 import { ChartLabel } from './ChartLabel';
@@ -19,13 +19,14 @@ const createLinePath = createAreaPath.lineY1();
 
 /** The curve breaks at a period without weather. */
 export function TemperatureCurve({ points, width }: { points: ChartPoint[]; width: number }): ReactElement {
-  const { artworkOpacity, colors } = useTheme();
+  const { artworkOpacity, colors, scheme } = useTheme();
+  const { stroke, fill } = TEMPERATURE_CURVE_COLORS[scheme];
   return (
     <>
       <Defs>
         <LinearGradient id={GRADIENT_ID} x1={0} y1={0} x2={0} y2={1}>
-          <Stop offset={0} stopColor={colors.sun} stopOpacity={0.32} />
-          <Stop offset={0.75} stopColor={colors.sun} stopOpacity={0} />
+          <Stop offset={0} stopColor={fill} stopOpacity={0.32} />
+          <Stop offset={0.75} stopColor={fill} stopOpacity={0} />
         </LinearGradient>
       </Defs>
       <G opacity={artworkOpacity}>
@@ -33,7 +34,7 @@ export function TemperatureCurve({ points, width }: { points: ChartPoint[]; widt
         <Path
           d={createLinePath(points) ?? ''}
           fill="none"
-          stroke={TEMPERATURE_CURVE_COLOR}
+          stroke={stroke}
           strokeWidth={2.5}
           strokeLinecap="round"
         />
@@ -48,7 +49,7 @@ export function TemperatureCurve({ points, width }: { points: ChartPoint[]; widt
                 cy={temperatureY}
                 r={3.5}
                 fill={colors.surface}
-                stroke={TEMPERATURE_CURVE_COLOR}
+                stroke={stroke}
                 strokeWidth={2}
                 strokeOpacity={artworkOpacity}
               />
