@@ -35,7 +35,11 @@ export function Stat({ label, value, unit, detail, icon }: StatProps): ReactElem
           {unit !== undefined && <Text variant="caption"> {unit}</Text>}
         </Text>
       </Row>
-      {detail !== undefined && <Text variant="caption">{detail}</Text>}
+      {detail !== undefined && (
+        <Text variant="caption" align="center">
+          {detail}
+        </Text>
+      )}
     </StatCell>
   );
 }
