@@ -10,8 +10,8 @@ export const SKY_COLORS = {
   sunrise: '#F9B921',
   sunset: '#F2803A',
   moonlight: '#E9EDF5',
-  moonGlow: 'rgba(226, 234, 250, 0.3)',
-  moonShadow: '#0A1A38',
+  moonGlow: 'rgba(226, 234, 250, 0.34)',
+  moonShadow: '#0E2348',
   moonIconLit: '#F6DF9B',
   moonIconDark: '#34496F',
   umbra: '#8E3420',
@@ -23,8 +23,8 @@ export const LIGHT_PHASE_COLORS = {
   goldenHour: '#F9B233',
   civil: '#E58B7B',
   blueHour: '#4C8FE6',
-  nautical: '#3C68B8',
-  astronomical: '#3A5294',
+  nautical: '#6272D0',
+  astronomical: '#54579E',
   night: '#34496F',
 };
 
@@ -45,6 +45,12 @@ export const TIDE_CYCLE_COLORS = { spring: '#2193DB', neap: '#E8A94E' };
 
 /** The sky from sunset to sunrise. Twilight takes about a tenth of a Singapore night at each end. */
 export const NIGHT_GRADIENT = {
-  colors: ['#8A5560', '#2C4585', SKY_COLORS.tile, SKY_COLORS.tile, '#2C4585', '#8A5560'],
-  locations: [0, 0.04, 0.13, 0.87, 0.96, 1],
+  colors: ['#6A4A72', '#2A3C7A', '#12234D', SKY_COLORS.tile, '#12234D', '#2A3C7A', '#6A4A72'],
+  locations: [0, 0.06, 0.15, 0.5, 0.85, 0.94, 1],
+} as const;
+
+/** Gradients from the top of the Sun card. Secondary text keeps a contrast of 4.5 on each colour. */
+export const SKY_TINTS = {
+  night: ['#0F2246', '#16264F'],
+  glow: ['#1F3772', '#3D3873', '#5E3660', '#6B3838'],
 } as const;

@@ -21,10 +21,18 @@ export function listDatesOfMonth(month: string): string[] {
   return listDates(`${month}-01`, 31).filter((date) => getMonth(date) === month);
 }
 
+export function isMonthSupported(month: string): boolean {
+  return isDateInRange(`${month}-01`, ASTRONOMY_DATE_RANGE);
+}
+
 /** Returns the months within ASTRONOMY_DATE_RANGE that contain the `dayCount` dates from `firstDate`. */
 export function listMonthsOfDates(firstDate: string, dayCount: number): string[] {
-  const dates = listDates(firstDate, dayCount).filter((date) => isDateInRange(date, ASTRONOMY_DATE_RANGE));
-  return [...new Set(dates.map(getMonth))];
+  const lastMonth = getMonth(addDays(firstDate, dayCount - 1));
+  const months: string[] = [];
+  for (let month = getMonth(firstDate); month <= lastMonth; month = addMonths(month, 1)) {
+    months.push(month);
+  }
+  return months.filter(isMonthSupported);
 }
 
 export function addMonths(month: string, monthCount: number): string {

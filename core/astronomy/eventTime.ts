@@ -1,12 +1,12 @@
 import { floorToInterval, MINUTE_MS } from '../time/durations';
-import { formatTimeOfDay, getSingaporeDate } from '../time/singaporeTime';
+import { formatTimeOfDay, getMinuteOfDay } from '../time/singaporeTime';
 
 /** Rounds `timestamp` to the nearest minute of its own date, so 23:59:35 gives 23:59. */
 export function roundEventTimeMs(timestamp: string): number {
   const timeMs = Date.parse(timestamp);
   const nearestMinuteMs = floorToInterval(timeMs + MINUTE_MS / 2, MINUTE_MS);
-  const isSameDate = getSingaporeDate(nearestMinuteMs) === getSingaporeDate(timeMs);
-  return isSameDate ? nearestMinuteMs : nearestMinuteMs - MINUTE_MS;
+  const isNextMidnight = nearestMinuteMs > timeMs && getMinuteOfDay(nearestMinuteMs) === 0;
+  return isNextMidnight ? nearestMinuteMs - MINUTE_MS : nearestMinuteMs;
 }
 
 /** Returns "19:17" for 19:16:40. */

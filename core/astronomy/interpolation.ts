@@ -1,3 +1,4 @@
+import { clampValue } from '../clampValue';
 import { normalizeDegrees } from '../geography/angles';
 import { DAY_MS, HOUR_MS } from '../time/durations';
 
@@ -15,7 +16,7 @@ interface Segment {
 /** `elapsedMs` counts from the first sample and is clamped to the sampled range. */
 function findSegment(samples: readonly number[], elapsedMs: number): Segment {
   const lastIndex = samples.length - 1;
-  const fractionalIndex = Math.min(Math.max(elapsedMs / SAMPLE_INTERVAL_MS, 0), lastIndex);
+  const fractionalIndex = clampValue(elapsedMs / SAMPLE_INTERVAL_MS, 0, lastIndex);
   const startIndex = Math.min(Math.floor(fractionalIndex), lastIndex - 1);
   const startValue = samples[startIndex];
   const endValue = samples[startIndex + 1];

@@ -11,7 +11,7 @@ import { Calendar } from './Calendar';
 import { Tile } from './DateTile';
 
 /** Names the selected month, and opens a sheet for choosing any date. */
-export function CalendarButton(): ReactElement {
+export function CalendarButton({ width }: { width: number }): ReactElement {
   const { date, today, selectDate } = useSelectedDate();
   const [isOpen, setIsOpen] = useState(false);
 
@@ -22,7 +22,7 @@ export function CalendarButton(): ReactElement {
 
   return (
     <>
-      <Tile aria-label="Choose a date" onPress={() => setIsOpen(true)}>
+      <Tile aria-label="Choose a date" onPress={() => setIsOpen(true)} style={{ width }}>
         <Icon glyph={CalendarBlankIcon} size="lg" color="textAccent" />
         <Text variant="micro" color="textAccent" align="center">
           {formatDate(date, 'MMM\nYYYY')}

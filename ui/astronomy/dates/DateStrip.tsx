@@ -1,15 +1,14 @@
 import { type ReactElement, useEffect, useRef } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import { styled } from 'styled-components/native';
 import { RADII, SPACING } from '../../../theme/metrics';
 import { useLayout } from '../../hooks/useLayout';
 import { useAstronomy } from '../useAstronomy';
 import { useSelectedDate } from '../useSelectedDate';
 import { CalendarButton } from './CalendarButton';
-import { DateTile, TILE_WIDTH } from './DateTile';
+import { DateTile } from './DateTile';
+import { getStripLayout, TILE_GAP } from './stripLayout';
 import { useStripDates } from './useStripDates';
-
-const TILE_GAP = 6;
 
 const Container = styled.View`
   flex-direction: row;
@@ -31,26 +30,30 @@ export function DateStrip(): ReactElement {
   const firstMonth = useAstronomy('month', dates[0] ?? selectedDate);
   const lastMonth = useAstronomy('month', dates.at(-1) ?? selectedDate);
   const summaries = [firstMonth, lastMonth].flatMap(({ data }) => data?.days ?? []);
+
   const scrollRef = useRef<ScrollView>(null);
-  const [viewport, handleViewportLayout] = useLayout();
-  const viewportWidth = viewport?.width;
-  const selectedCenterX = dates.indexOf(selectedDate) * (TILE_WIDTH + TILE_GAP) + TILE_WIDTH / 2;
+  const windowSize = useWindowDimensions();
+  const [layout, handleLayout] = useLayout();
+  const { tileWidth, visibleDateCount } = getStripLayout((layout ?? windowSize).width - 2 * SPACING.lg);
+  const firstVisibleIndex = Math.max(0, dates.indexOf(selectedDate) - Math.floor(visibleDateCount / 2));
+  const scrollX = layout && firstVisibleIndex * (tileWidth + TILE_GAP);
 
   useEffect(() => {
-    if (viewportWidth !== undefined) {
-      scrollRef.current?.scrollTo({ x: Math.max(0, selectedCenterX - viewportWidth / 2) });
+    if (scrollX !== undefined) {
+      scrollRef.current?.scrollTo({ x: scrollX });
     }
-  }, [selectedDate, selectedCenterX, viewportWidth]);
+  }, [selectedDate, scrollX]);
 
   return (
-    <Container>
-      <Viewport onLayout={handleViewportLayout}>
+    <Container onLayout={handleLayout}>
+      <Viewport>
         <ScrollView
           ref={scrollRef}
           role="radiogroup"
           aria-label="Date"
           horizontal
           showsHorizontalScrollIndicator={false}
+          snapToInterval={tileWidth + TILE_GAP}
           contentContainerStyle={{ gap: TILE_GAP }}
         >
           {dates.map((date) => (
@@ -58,6 +61,7 @@ export function DateStrip(): ReactElement {
               key={date}
               date={date}
               summary={summaries.find((summary) => summary.date === date)}
+              width={tileWidth}
               isToday={date === today}
               isSelected={date === selectedDate}
               onSelect={selectDate}
@@ -65,7 +69,7 @@ export function DateStrip(): ReactElement {
           ))}
         </ScrollView>
       </Viewport>
-      <CalendarButton />
+      <CalendarButton width={tileWidth} />
     </Container>
   );
 }

@@ -1,5 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { styled } from 'styled-components/native';
+import type { AstroDaySummary } from '../../../core/astronomy/astroDay';
 import { RADII, SPACING } from '../../../theme/metrics';
 import { GradientFill } from '../../components/GradientFill';
 import { Text } from '../../components/Text';
@@ -7,13 +8,11 @@ import { Touchable } from '../../components/Touchable';
 import { formatDate } from '../astronomyTexts';
 import { MoonPhaseIcon } from '../moon/MoonPhaseIcon';
 import { describeDate } from './describeDate';
-import type { AstroDaySummary } from '../../../core/astronomy/astroDay';
-
-export const TILE_WIDTH = 48;
 
 interface DateTileProps {
   date: string;
   summary: AstroDaySummary | undefined;
+  width: number;
   isToday: boolean;
   isSelected: boolean;
   onSelect: (date: string) => void;
@@ -22,7 +21,6 @@ interface DateTileProps {
 export const Tile = styled(Touchable)`
   align-items: center;
   justify-content: center;
-  width: ${TILE_WIDTH}px;
   padding: ${SPACING.sm}px 0px;
   border-radius: ${RADII.callout}px;
   background-color: ${({ theme }) => theme.colors.surface};
@@ -31,6 +29,7 @@ export const Tile = styled(Touchable)`
 export const DateTile = memo(function DateTile({
   date,
   summary,
+  width,
   isToday,
   isSelected,
   onSelect,
@@ -41,6 +40,7 @@ export const DateTile = memo(function DateTile({
       aria-label={describeDate(date, isToday, summary)}
       aria-checked={isSelected}
       onPress={() => onSelect(date)}
+      style={{ width }}
     >
       {isSelected && <GradientFill gradient="selected" radius={RADII.callout} />}
       <Text variant="micro" color={isSelected ? 'onAccent' : 'textSecondary'}>

@@ -8,6 +8,7 @@ import { GradientFill } from '../../components/GradientFill';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { formatDate } from '../astronomyTexts';
+import { CellText } from '../CellText';
 import { MoonPhaseIcon } from '../moon/MoonPhaseIcon';
 import { useAstronomy } from '../useAstronomy';
 import { useSelectedDate } from '../useSelectedDate';
@@ -67,9 +68,9 @@ export function DayGrid({
       >
         {isSelected && <GradientFill gradient="selected" radius={RADII.field} />}
         <MoonPhaseIcon phase={summary?.moonPhase} size={22} />
-        <Text variant="caption" weight="semibold" color={isSelected ? 'onAccent' : 'textHeading'}>
+        <CellText variant="caption" weight="semibold" color={isSelected ? 'onAccent' : 'textHeading'}>
           {formatDate(date, 'D')}
-        </Text>
+        </CellText>
       </Cell>
     );
   }

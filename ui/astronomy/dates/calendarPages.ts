@@ -1,5 +1,5 @@
-import { addMonths, getYear } from '../../../core/astronomy/calendar';
-import { ASTRONOMY_DATE_RANGE, isDateInRange } from '../../../core/astronomy/dateRange';
+import { addMonths, getYear, isMonthSupported } from '../../../core/astronomy/calendar';
+import { ASTRONOMY_DATE_RANGE } from '../../../core/astronomy/dateRange';
 import { formatDate } from '../astronomyTexts';
 
 const MONTHS_PER_YEAR = 12;
@@ -23,10 +23,6 @@ export interface CalendarPage {
   nextMonth: string | undefined;
   /** Empty on a page of days. */
   options: CalendarOption[];
-}
-
-function isMonthSupported(month: string): boolean {
-  return isDateInRange(`${month}-01`, ASTRONOMY_DATE_RANGE);
 }
 
 function findAdjacentMonths(

@@ -7,10 +7,10 @@ import { SKY_COLORS } from '../../../theme/astronomyColors';
 import { createShadowPath, MOON_VIEW_BOX } from './moonShadow';
 
 // Stacked translucent shadows soften the terminator. A blur filter differs in strength between iOS and Android.
-const LAYER_COUNT = 20;
+const LAYER_COUNT = 28;
 const LAYER_OFFSETS_DEGREES = Array.from(
   { length: LAYER_COUNT },
-  (_, index) => 5 - 14 * (index / LAYER_COUNT) ** 0.7,
+  (_, index) => 16 - 23 * Math.sqrt((index + 1) / LAYER_COUNT),
 );
 
 // Earthshine lets the dark side show through, most of all at new moon.
@@ -48,7 +48,7 @@ export function MoonImage({ appearance, size }: { appearance: MoonAppearance; si
   const glowStyle = {
     borderRadius: size / 2,
     opacity: illumination,
-    boxShadow: `0 ${-Math.round(size / 24)}px ${Math.round(size / 5)}px ${SKY_COLORS.moonGlow}`,
+    boxShadow: `0 ${-Math.round(size / 16)}px ${Math.round(size / 5)}px ${SKY_COLORS.moonGlow}`,
   };
   return (
     <View aria-hidden style={{ width: size, height: size, padding: IMAGE_INSET }}>

@@ -34,7 +34,7 @@ export function PlanetCard({ planet }: { planet: Planet }): ReactElement {
         <ListRow
           icon={<PlanetIcon name={name} />}
           title={name}
-          subtitle={visibility ? `In ${constellation} · mag ${magnitude.toFixed(1)}` : 'Too close to the sun'}
+          subtitle={visibility ? `In ${constellation}` : 'Too close to the sun'}
         >
           {visibility ? (
             <Badge label={describeBrightness(magnitude)} />

@@ -1,4 +1,6 @@
 import type { ReactElement } from 'react';
+import { styled } from 'styled-components/native';
+import { SPACING } from '../../../theme/metrics';
 import { Card } from '../../components/Card';
 import { CardHeader } from '../../components/CardHeader';
 import { DividedList, Divider } from '../../components/Divider';
@@ -13,8 +15,6 @@ import { useSelectedDate } from '../useSelectedDate';
 import { useUpcomingEvents } from '../useUpcomingEvents';
 import { SkyEventIcon } from './SkyEventIcon';
 import { describeSkyEvent } from './skyEventTexts';
-import { styled } from 'styled-components/native';
-import { SPACING } from '../../../theme/metrics';
 
 const EventRow = styled(Row)`
   padding: ${SPACING.md}px ${SPACING.lg}px;

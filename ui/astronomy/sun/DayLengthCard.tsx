@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { AstroDay } from '../../../core/astronomy/astroDay';
 import { formatEventTime } from '../../../core/astronomy/eventTime';
+import { SPACING } from '../../../theme/metrics';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Stat, StatRow } from '../../components/StatRow';
 import { Text } from '../../components/Text';
 import { describeDayLengthChange, formatDayLength } from './sunTexts';
-import { SPACING } from '../../../theme/metrics';
 
 export function DayLengthCard({ day }: { day: AstroDay }): ReactElement {
   return (

@@ -8,6 +8,7 @@ import { DividedList } from '../../components/Divider';
 import { Row } from '../../components/Flex';
 import { Text } from '../../components/Text';
 import { formatPeriod } from '../astronomyTexts';
+import { CellText } from '../CellText';
 
 interface LightRowProps {
   name: string;
@@ -21,8 +22,17 @@ const TableRow = styled(Row)`
   padding: ${SPACING.sm}px ${SPACING.lg}px;
 `;
 
-const TimeCell = styled.View`
-  width: 29%;
+const NameCell = styled(Row)`
+  min-width: 40%;
+`;
+
+// A long name takes its room from this cell, which keeps the right edges of both columns aligned.
+const MorningCell = styled.View`
+  flex: 1;
+`;
+
+const EveningCell = styled.View`
+  width: 30%;
 `;
 
 const Swatch = styled.View`
@@ -34,19 +44,30 @@ const Swatch = styled.View`
 function HeadingRow({ title }: { title: string }): ReactElement {
   return (
     <TableRow style={{ paddingTop: SPACING.lg }}>
-      <Row $grow>
+      <NameCell>
         <Text variant="section" role="heading">
           {title}
         </Text>
-      </Row>
-      {['Morning', 'Evening'].map((label) => (
-        <TimeCell key={label} aria-hidden>
-          <Text variant="caption" align="right">
-            {label}
-          </Text>
-        </TimeCell>
-      ))}
+      </NameCell>
+      <MorningCell aria-hidden>
+        <CellText variant="caption" align="right">
+          Morning
+        </CellText>
+      </MorningCell>
+      <EveningCell aria-hidden>
+        <CellText variant="caption" align="right">
+          Evening
+        </CellText>
+      </EveningCell>
     </TableRow>
+  );
+}
+
+function PeriodText({ period }: { period: Period }): ReactElement {
+  return (
+    <CellText variant="caption" color="textBody" align="right">
+      {formatPeriod(period)}
+    </CellText>
   );
 }
 
@@ -57,19 +78,16 @@ function LightRow({ name, color, morning, evening }: LightRowProps): ReactElemen
       role="group"
       aria-label={`${name}, morning ${formatPeriod(morning)}, evening ${formatPeriod(evening)}`}
     >
-      <Row $gap="sm" $grow>
+      <NameCell $gap="sm">
         <Swatch style={{ backgroundColor: color }} />
-        <Text variant="label" numberOfLines={1} adjustsFontSizeToFit>
-          {name}
-        </Text>
-      </Row>
-      {[morning, evening].map((period) => (
-        <TimeCell key={period.start}>
-          <Text variant="caption" color="textBody" align="right" isTabular>
-            {formatPeriod(period)}
-          </Text>
-        </TimeCell>
-      ))}
+        <CellText variant="label">{name}</CellText>
+      </NameCell>
+      <MorningCell>
+        <PeriodText period={morning} />
+      </MorningCell>
+      <EveningCell>
+        <PeriodText period={evening} />
+      </EveningCell>
     </TableRow>
   );
 }

@@ -9,6 +9,7 @@ import { CardSummary } from '../CardSummary';
 import { DayChart } from '../chart/DayChart';
 import { useTimeCursor } from '../TimeCursor';
 import { useSelectedDate } from '../useSelectedDate';
+import { SkyTint } from './SkyTint';
 import { SUN_CHART } from './sunChart';
 import { summarizeSunAtTime, summarizeSunDay } from './sunTexts';
 
@@ -27,6 +28,7 @@ function SunAtCursor({ day }: { day: AstroDay }): ReactElement {
 export function SunCard({ day, onOpenDetails }: { day: AstroDay; onOpenDetails?: () => void }): ReactElement {
   return (
     <FeatureCard>
+      <SkyTint day={day} />
       <CardHeader title="Sun" icon={SunHorizonIcon} onOpenDetails={onOpenDetails} />
       <SunAtCursor day={day} />
       <StatRow>

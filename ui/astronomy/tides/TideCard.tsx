@@ -1,29 +1,19 @@
 import { WavesIcon } from 'phosphor-react-native/src/icons/Waves';
 import type { ReactElement } from 'react';
 import type { AstroDay } from '../../../core/astronomy/astroDay';
-import { formatEventTime } from '../../../core/astronomy/eventTime';
-import { formatTideHeight, type Tide } from '../../../core/astronomy/tide';
 import { getNextTides } from '../../../core/astronomy/tideLevel';
 import { Card } from '../../components/Card';
 import { CardHeader } from '../../components/CardHeader';
 import { Column } from '../../components/Flex';
-import { Stat, StatRow } from '../../components/StatRow';
+import { StatRow } from '../../components/StatRow';
 import { Text } from '../../components/Text';
-import { formatDate, getEventDate } from '../astronomyTexts';
 import { CardSummary } from '../CardSummary';
 import { DayChart } from '../chart/DayChart';
 import { useTimeCursor } from '../TimeCursor';
 import { useSelectedDate } from '../useSelectedDate';
 import { TIDE_CHART } from './tideChart';
-import { NO_TIDES_SUMMARY, summarizeTideAtTime, summarizeTideDay, TIDE_TYPE_LABELS } from './tideTexts';
-
-/** Returns "High", or "High · Tue" for a tide after `date`. */
-function formatTideLabel({ type, time }: Tide, date: string): string {
-  const tideDate = getEventDate(time);
-  return tideDate === date
-    ? TIDE_TYPE_LABELS[type]
-    : `${TIDE_TYPE_LABELS[type]} · ${formatDate(tideDate, 'ddd')}`;
-}
+import { TideStat } from './TideStat';
+import { NO_TIDES_SUMMARY, summarizeTideAtTime, summarizeTideDay } from './tideTexts';
 
 function TideAtCursor({ day }: { day: AstroDay }): ReactElement {
   const { today } = useSelectedDate();
@@ -36,12 +26,7 @@ function TideAtCursor({ day }: { day: AstroDay }): ReactElement {
       <DayChart definition={TIDE_CHART} day={day} summary={summary} />
       <StatRow>
         {tides.map((tide) => (
-          <Stat
-            key={tide.time}
-            label={formatTideLabel(tide, day.date)}
-            value={formatEventTime(tide.time)}
-            detail={formatTideHeight(tide.height)}
-          />
+          <TideStat key={tide.time} tide={tide} date={day.date} />
         ))}
       </StatRow>
     </>

@@ -14,6 +14,7 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { formatDate, formatDateLabel } from '../astronomyTexts';
 import { CardFallback } from '../CardFallback';
+import { CellText } from '../CellText';
 import type { DateLinkProps } from '../DetailScreen';
 import { useDaySummaries } from '../useDaySummaries';
 import { useSelectedDate } from '../useSelectedDate';
@@ -51,14 +52,10 @@ function TideCell({ tide }: { tide: Tide | undefined }): ReactElement {
   }
   return (
     <Column $align="center" $grow>
-      <Text variant="label" isTabular numberOfLines={1} adjustsFontSizeToFit>
-        {formatEventTime(tide.time)}
-      </Text>
+      <CellText variant="label">{formatEventTime(tide.time)}</CellText>
       <Row $gap="xs">
         <TideArrow type={tide.type} />
-        <Text variant="caption" isTabular>
-          {formatTideHeight(tide.height)}
-        </Text>
+        <CellText variant="caption">{formatTideHeight(tide.height)}</CellText>
       </Row>
     </Column>
   );

@@ -32,7 +32,7 @@ function TideCards({ day, onOpenDate }: DetailCardsProps): ReactElement {
           Predicted for Tanjong Pagar. Not for navigation.
         </Text>
         <Text variant="caption" align="center">
-          Heights above Chart Datum, usually within 25 min and 0.15 m of published tables.
+          Heights above Chart Datum, usually within 25&nbsp;min and 0.15&nbsp;m of published tables.
         </Text>
       </Column>
     </>
