@@ -51,7 +51,7 @@ captureScreen('ad-removal-loading', (context) =>
   openCard(context, 'Restore purchase', { storeAvailability: 'unresponsive' }),
 );
 
-captureScreen('ad-removal-unreachable', (context) =>
+captureScreen('ad-removal-price-unreachable', (context) =>
   openCard(context, 'Retry', { storeAvailability: 'unreachable' }),
 );
 
@@ -96,11 +96,18 @@ captureScreen('ad-removal-pending', async (context) => {
 captureScreen('ad-removal-failed', async (context) => {
   await openCard(context, 'Remove ads', { storePurchaseStatus: 'failed' });
   await pressButton(context, 'Remove ads');
-  await context.page.getByText("The purchase didn't go through").waitFor();
+  await scrollToCard(context.page, "Purchase didn't go through");
 });
 
 captureScreen('ad-removal-nothing-to-restore', async (context) => {
   await openCard(context, 'Remove ads');
   await pressButton(context, 'Restore purchase');
-  await context.page.getByText('Nothing to restore').waitFor();
+  await scrollToCard(context.page, 'Nothing to restore');
+});
+
+captureScreen('ad-removal-restore-unreachable', async (context) => {
+  await openCard(context, 'Remove ads');
+  await context.app.updateDevice({ storeAvailability: 'unreachable' });
+  await pressButton(context, 'Restore purchase');
+  await scrollToCard(context.page, "Can't reach the store");
 });

@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { Product } from '../../core/ads/entitlementGateway';
+import type { Product, PurchaseResult } from '../../core/ads/entitlementGateway';
 import type { RootState } from '../rootReducer';
 import { entitlementEvaluated } from './entitlementSlice';
 
@@ -8,14 +8,22 @@ export type Offer =
   { status: 'loaded'; product: Product } | { status: 'loading' | 'unlisted' | 'unreachable' };
 
 export type BillingOperation = 'purchase' | 'restore';
+export type BillingOutcome = PurchaseResult['status'] | 'restored' | 'nothingToRestore' | 'unreachable';
 
 interface PurchaseState {
   offer: Offer;
   activeOperation: BillingOperation | null;
+  outcome: BillingOutcome | null;
+  /** Unlike a `pending` outcome, it outlasts later operations and the screen. */
   isPending: boolean;
 }
 
-const initialState: PurchaseState = { offer: { status: 'loading' }, activeOperation: null, isPending: false };
+const initialState: PurchaseState = {
+  offer: { status: 'loading' },
+  activeOperation: null,
+  outcome: null,
+  isPending: false,
+};
 
 export const purchaseSlice = createSlice({
   name: 'purchase',
@@ -26,26 +34,31 @@ export const purchaseSlice = createSlice({
     },
     operationStarted(state, action: PayloadAction<BillingOperation>) {
       state.activeOperation = action.payload;
+      state.outcome = null;
     },
-    operationFinished(state) {
+    operationFinished(state, action: PayloadAction<BillingOutcome>) {
       state.activeOperation = null;
+      state.outcome = action.payload;
+      state.isPending ||= action.payload === 'pending';
     },
-    purchaseDeferred(state) {
-      state.isPending = true;
+    outcomeDismissed(state) {
+      state.outcome = null;
     },
   },
   extraReducers(builder) {
     builder.addCase(entitlementEvaluated, (state, action) => {
       if (action.payload === 'active') {
+        state.outcome = null;
         state.isPending = false;
       }
     });
   },
 });
 
-export const { offerChanged, operationStarted, operationFinished, purchaseDeferred } = purchaseSlice.actions;
+export const { offerChanged, operationStarted, operationFinished, outcomeDismissed } = purchaseSlice.actions;
 
 export const selectOffer = (state: RootState): Offer => state.purchase.offer;
 export const selectActiveOperation = (state: RootState): BillingOperation | null =>
   state.purchase.activeOperation;
+export const selectBillingOutcome = (state: RootState): BillingOutcome | null => state.purchase.outcome;
 export const selectIsPurchasePending = (state: RootState): boolean => state.purchase.isPending;

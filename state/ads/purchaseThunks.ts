@@ -1,16 +1,15 @@
 import type { EntitlementGateway } from '../../core/ads/entitlementGateway';
 import { REQUEST_TIMEOUT_MS } from '../api/api';
 import { applyTimeout } from '../async/applyTimeout';
-import { showWarning, toastShown } from '../toast/toastSlice';
 import type { AppThunk } from '../types';
 import { selectEntitlementStatus } from './entitlementSlice';
 import { saveEntitlement } from './entitlementThunks';
 import {
   type BillingOperation,
+  type BillingOutcome,
   offerChanged,
   operationFinished,
   operationStarted,
-  purchaseDeferred,
   selectActiveOperation,
   selectOffer,
 } from './purchaseSlice';
@@ -36,31 +35,28 @@ export function loadOffer(gateway: EntitlementGateway): AppThunk<Promise<void>> 
 }
 
 /** Runs one operation at a time. It has no timeout, because the app store's sheets wait for the user. */
-function runOperation(operation: BillingOperation, task: () => Promise<void>): AppThunk<Promise<void>> {
+function runOperation(
+  operation: BillingOperation,
+  sendRequest: () => Promise<BillingOutcome>,
+): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     if (selectActiveOperation(getState()) !== null) {
       return;
     }
     dispatch(operationStarted(operation));
-    await task().catch(() =>
-      dispatch(showWarning("Can't reach the store. Check your connection and try again.")),
-    );
-    dispatch(operationFinished());
+    const outcome = await sendRequest().catch((): BillingOutcome => 'unreachable');
+    dispatch(operationFinished(outcome));
   };
 }
 
 export function purchaseAdRemoval(gateway: EntitlementGateway, productId: string): AppThunk<Promise<void>> {
   return (dispatch) => {
-    async function requestPurchase(): Promise<void> {
+    async function requestPurchase(): Promise<BillingOutcome> {
       const result = await gateway.purchase(productId);
       if (result.status === 'purchased') {
         dispatch(saveEntitlement(result.entitlement));
-        dispatch(toastShown({ message: 'Ads removed', tone: 'success' }));
-      } else if (result.status === 'pending') {
-        dispatch(purchaseDeferred());
-      } else if (result.status === 'failed') {
-        dispatch(showWarning("The purchase didn't go through. Check your payment method and try again."));
       }
+      return result.status;
     }
     return dispatch(runOperation('purchase', requestPurchase));
   };
@@ -68,13 +64,9 @@ export function purchaseAdRemoval(gateway: EntitlementGateway, productId: string
 
 export function restorePurchase(gateway: EntitlementGateway): AppThunk<Promise<void>> {
   return (dispatch, getState) => {
-    async function requestRestore(): Promise<void> {
+    async function requestRestore(): Promise<BillingOutcome> {
       dispatch(saveEntitlement(await gateway.restore()));
-      dispatch(
-        selectEntitlementStatus(getState()) === 'active'
-          ? toastShown({ message: 'Purchase restored', tone: 'success' })
-          : showWarning('Nothing to restore. This store account has no active purchase.'),
-      );
+      return selectEntitlementStatus(getState()) === 'active' ? 'restored' : 'nothingToRestore';
     }
     return dispatch(runOperation('restore', requestRestore));
   };

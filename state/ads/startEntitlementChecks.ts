@@ -13,7 +13,7 @@ import type { RootState } from '../rootReducer';
 import type { StoreContext } from '../types';
 import { entitlementEvaluated, selectEntitlement, selectEntitlementStatus } from './entitlementSlice';
 import { checkEntitlement, evaluateEntitlement } from './entitlementThunks';
-import { purchaseDeferred, selectIsPurchasePending } from './purchaseSlice';
+import { operationFinished, selectIsPurchasePending } from './purchaseSlice';
 
 const PENDING_PURCHASE_POLL_INTERVAL_MS = 30 * SECOND_MS;
 
@@ -42,7 +42,7 @@ export function startEntitlementChecks({ services, dispatch, getState, startList
   });
 
   startListening({
-    matcher: isAnyOf(entitlementEvaluated, purchaseDeferred, appBackgrounded),
+    matcher: isAnyOf(entitlementEvaluated, operationFinished, appBackgrounded),
     async effect(_action, { cancelActiveListeners, delay }) {
       cancelActiveListeners();
       const delayMs = getNextCheckDelayMs(getState(), clock.getNowMs());

@@ -12,8 +12,11 @@ import { ActionNotice } from '../components/Notice';
 import { Skeleton } from '../components/Skeleton';
 
 const FAILURE_NOTICES = {
-  unreachable: { icon: CloudSlashIcon, message: "Can't reach the store to get the price" },
-  unlisted: { icon: WarningCircleIcon, message: "Ad removal isn't on sale in your store right now" },
+  unreachable: {
+    icon: CloudSlashIcon,
+    message: "Can't get the price from the store. Check your connection.",
+  },
+  unlisted: { icon: WarningCircleIcon, message: "Ad removal isn't on sale in your store right now." },
 };
 
 /** The button with the app store's price, or the reason why there is no price. */

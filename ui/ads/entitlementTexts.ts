@@ -1,8 +1,9 @@
 import { type EntitlementStatus, GRACE_PERIOD_DAYS } from '../../core/ads/entitlement';
 import { formatSingaporeTime } from '../../core/time/singaporeTime';
+import type { BillingOutcome } from '../../state/ads/purchaseSlice';
 import type { BadgeProps } from '../components/Badge';
 
-export interface EntitlementTexts {
+interface EntitlementTexts {
   title: string;
   message: string;
   badge?: BadgeProps;
@@ -14,6 +15,24 @@ export const PENDING_PURCHASE_TEXTS: EntitlementTexts = {
   title: 'Waiting for approval',
   message: 'Ads will go away as soon as the store confirms your payment.',
   badge: { label: 'Pending', tone: 'warning' },
+};
+
+export const FAILURE_TEXTS: Partial<Record<BillingOutcome, EntitlementTexts>> = {
+  failed: {
+    title: "Purchase didn't go through",
+    message: 'Check the payment method in your store account, then try again.',
+    badge: { label: 'Failed', tone: 'warning' },
+  },
+  nothingToRestore: {
+    title: 'Nothing to restore',
+    message: 'This store account has no active purchase. Did you pay with another one?',
+    badge: { label: 'Not found', tone: 'warning' },
+  },
+  unreachable: {
+    title: "Can't reach the store",
+    message: 'Check that you are online and signed in to your app store, then try again.',
+    badge: { label: 'No answer', tone: 'warning' },
+  },
 };
 
 export function describeEntitlement(status: EntitlementStatus, expiresAt: string | null): EntitlementTexts {

@@ -28,14 +28,14 @@ describe('price', () => {
   test('says so when the product is not on sale', async () => {
     await launchAppWithAds('/settings', { storeAvailability: 'unlisted' });
 
-    expect(screen.getByText("Ad removal isn't on sale in your store right now")).toBeOnTheScreen();
+    expect(screen.getByText("Ad removal isn't on sale in your store right now.")).toBeOnTheScreen();
   });
 
   test('loads on Retry after the app store was unreachable', async () => {
     const { billing } = await launchAppWithAds('/settings', { storeAvailability: 'unreachable' });
 
     billing.state.storeAvailability = 'available';
-    await pressControl(/Can't reach the store to get the price/);
+    await pressControl(/Can't get the price from the store/);
 
     expect(queryPurchaseButton()).toBeOnTheScreen();
   });
@@ -91,7 +91,27 @@ describe('purchase', () => {
 
     await pressControl(PURCHASE_LABEL);
 
-    expect(screen.getByText(/The purchase didn't go through/)).toBeOnTheScreen();
+    expect(screen.getByText("Purchase didn't go through")).toBeOnTheScreen();
+  });
+
+  test('announces the outcome to screen readers', async () => {
+    await launchAppWithAds('/settings');
+
+    await pressControl(PURCHASE_LABEL);
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      'Ad-free until 18 Jan 2028. Thank you for supporting Raintree.',
+    );
+  });
+
+  test('clears a failure when the user leaves Settings', async () => {
+    await launchAppWithAds('/settings', { storePurchaseStatus: 'failed' });
+    await pressControl(PURCHASE_LABEL);
+
+    await pressControl('Back');
+    await pressControl('Settings');
+
+    expect(screen.getByText('More map, no ads')).toBeOnTheScreen();
   });
 });
 
@@ -113,7 +133,7 @@ describe('restore', () => {
 
     await pressControl('Restore purchase');
 
-    expect(screen.getByText(/Nothing to restore/)).toBeOnTheScreen();
+    expect(screen.getByText('Nothing to restore')).toBeOnTheScreen();
   });
 
   test('reports an unreachable app store', async () => {
@@ -121,7 +141,7 @@ describe('restore', () => {
 
     await pressControl('Restore purchase');
 
-    expect(screen.getByText("Can't reach the store. Check your connection and try again.")).toBeOnTheScreen();
+    expect(screen.getByText("Can't reach the store")).toBeOnTheScreen();
   });
 });
 
