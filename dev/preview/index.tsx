@@ -10,6 +10,7 @@ import { createTestStoreGateway } from '../fakes/testStoreGateway';
 import { DEV_API_PORT } from '../ports';
 import { mountDevicePanel } from './DevicePanel';
 import { getPreviewDevice } from './previewDevice';
+import { cancelPressAfterDrag } from './standIns/cancelPressAfterDrag';
 import { fetchUnlessOffline, lifecycle, network } from './standIns/device';
 import { location } from './standIns/location';
 import { map } from './standIns/map';
@@ -56,6 +57,7 @@ const services: PlatformServices = {
   Switch: PreviewSwitch,
 };
 
+cancelPressAfterDrag();
 mountDevicePanel(clock);
 void clock.firstSync.then(() =>
   registerRootComponent(() => (
