@@ -53,7 +53,7 @@ export class FakeApi {
   requests: string[] = [];
   subscription: Subscription | undefined;
   rainState: RainState = 'dry';
-  routes: Record<string, Route> = {
+  routes: Record<string, Route | undefined> = {
     ...createWeatherRoutes(),
     ...ASTRONOMY_ROUTES,
     '/v1/subscription': (request: Request) => this.handleSubscriptionRequest(request),

@@ -111,7 +111,7 @@ export class FakePhone {
     return this.events.listenerCount('position') > 0;
   }
 
-  addListener(eventName: string, listener: (value: never) => void) {
+  addListener<Value>(eventName: string, listener: (value: Value) => void) {
     this.events.on(eventName, listener);
     return () => void this.events.off(eventName, listener);
   }
