@@ -16,7 +16,10 @@ function createProject(platform) {
     preset,
     displayName: platform,
     roots: ['<rootDir>/test/screens'],
-    setupFiles: ['<rootDir>/test/screens/support/mockNativeModules.ts'],
+    setupFiles: [
+      'react-native-gesture-handler/jestSetup',
+      '<rootDir>/test/screens/support/mockNativeModules.ts',
+    ],
     setupFilesAfterEnv: ['<rootDir>/test/screens/support/resetPhone.ts'],
     // The preset's Babel pattern omits .mjs, which the d3 packages use.
     transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
