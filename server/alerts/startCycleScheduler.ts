@@ -1,5 +1,5 @@
 import type { FastifyBaseLogger } from 'fastify';
-import { Logger, parseCronItems, run, type Task } from 'graphile-worker';
+import { Logger, parseCronItems, run } from 'graphile-worker';
 import { z } from 'zod';
 import { CYCLE_INTERVAL_MS } from '../../core/alerts/cycle';
 import { MINUTE_MS } from '../../core/time/durations';
@@ -17,28 +17,36 @@ interface CycleSchedulerOptions {
 }
 
 export interface CycleScheduler {
-  /** Aborts a running cycle, and waits until its current batch is sent. */
+  /** Aborts a running cycle, and waits until its batches in progress are sent. */
   stop(): Promise<void>;
 }
 
 /** Of all the schedulers on one database, exactly one runs each cycle. */
-export function startCycleScheduler({
+export async function startCycleScheduler({
   databaseUrl,
   runAlertCycle,
   logger,
 }: CycleSchedulerOptions): Promise<CycleScheduler> {
-  const runCycleTask: Task = async (payload, { abortSignal }) => {
+  const abortController = new AbortController();
+  const runningCycles = new Set<Promise<unknown>>();
+
+  // The job does not wait for the cycle. If the database is down when a job ends, graphile-worker raises
+  // an unhandled rejection, which would stop the server.
+  function startCycle(payload: unknown): void {
     const cycleTimeMs = Date.parse(cronPayloadSchema.parse(payload)._cron.ts);
     if (Date.now() >= cycleTimeMs + CYCLE_INTERVAL_MS) {
       logger.warn({ cycleTimeMs }, 'Skipped an alert cycle because the next one is already due');
       return;
     }
-    await runAlertCycle(cycleTimeMs, abortSignal);
-  };
+    const cycle = runAlertCycle(cycleTimeMs, abortController.signal)
+      .catch((error: unknown) => logger.error({ err: error, cycleTimeMs }, 'Alert cycle failed'))
+      .finally(() => runningCycles.delete(cycle));
+    runningCycles.add(cycle);
+  }
 
-  return run({
+  const runner = await run({
     connectionString: databaseUrl,
-    taskList: { [CYCLE_TASK_NAME]: runCycleTask },
+    taskList: { [CYCLE_TASK_NAME]: startCycle },
     parsedCronItems: parseCronItems([
       {
         task: CYCLE_TASK_NAME,
@@ -48,7 +56,14 @@ export function startCycleScheduler({
       },
     ]),
     noHandleSignals: true,
-    gracefulShutdownAbortTimeout: 0,
     logger: new Logger(() => (level, message) => logger[LOG_METHODS[level]](message)),
   });
+
+  return {
+    async stop() {
+      abortController.abort();
+      await runner.stop();
+      await Promise.all(runningCycles);
+    },
+  };
 }

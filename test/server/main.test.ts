@@ -4,10 +4,11 @@ import { text } from 'node:stream/consumers';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { systemClock } from '../../core/time/clock';
 import { createSubscription, INSTALL_SECRET } from '../factories/subscription';
+import { startDatabaseProxy } from '../fakes/databaseProxy';
 import { startFakeFeed } from '../fakes/fakeFeed';
 import { startFakePushRelay } from '../fakes/fakePushRelay';
 import { enqueueCycle } from './enqueueCycle';
-import { connectClient, createTestDatabase, waitForBlockedSessions } from './testDatabase';
+import { createTestDatabase, lockBookmarks, waitForBlockedSessions } from './testDatabase';
 
 const POLL_OPTIONS = { timeout: 50_000 };
 const START_PUSH = { body: { title: 'Rain started near Office' } };
@@ -37,9 +38,10 @@ function spawnServer(environment: Record<string, string>) {
 /** Starts the production entry point and subscribes one dry bookmark. */
 async function startDeployment() {
   const databaseUrl = await createTestDatabase();
+  const proxy = await startDatabaseProxy(databaseUrl);
   const feed = await startFakeFeed(systemClock);
   const relay = await startFakePushRelay();
-  const environment = { DATABASE_URL: databaseUrl, WEATHER_FEED_URL: feed.url, PUSH_RELAY_URL: relay.url };
+  const environment = { DATABASE_URL: proxy.url, WEATHER_FEED_URL: feed.url, PUSH_RELAY_URL: relay.url };
   feed.setRainfall(0);
   const server = spawnServer(environment);
   const [, apiUrl] = await server.waitForLog(/listening at ([^"]+)/);
@@ -51,6 +53,7 @@ async function startDeployment() {
 
   return {
     databaseUrl,
+    proxy,
     relay,
     server,
     async startRainCycle(): Promise<void> {
@@ -88,27 +91,40 @@ describe('the production entry point', { timeout: 120_000 }, () => {
 
   test('finishes the current batch on SIGTERM, then exits with 0', async () => {
     const { databaseUrl, relay, server, startRainCycle } = await startDeployment();
-    const client = await connectClient(databaseUrl);
-    await client.query('BEGIN; SELECT FROM bookmarks FOR UPDATE');
+    const releaseLock = await lockBookmarks(databaseUrl);
     await startRainCycle();
     await waitForBlockedSessions(databaseUrl, 1);
 
     const exitCode = server.sendSignal('SIGTERM');
     await server.waitForLog(/Shutting down/);
-    await client.query('COMMIT');
+    await releaseLock();
 
     expect(await exitCode).toBe(0);
     expect(relay.requests).toMatchObject([START_PUSH]);
   });
 
+  test('keeps running and alerting after a database outage during a cycle', async () => {
+    const { databaseUrl, proxy, relay, server, startRainCycle } = await startDeployment();
+    const releaseLock = await lockBookmarks(databaseUrl);
+    await startRainCycle();
+    await waitForBlockedSessions(databaseUrl, 1);
+    proxy.startOutage();
+    await server.waitForLog(/The database is unavailable.*Error with notify listener/s);
+    await releaseLock();
+
+    proxy.endOutage();
+    await startRainCycle();
+
+    await expect.poll(() => relay.requests, POLL_OPTIONS).toMatchObject([START_PUSH]);
+  });
+
   test('sends a push once after SIGKILL before its batch commits', async () => {
     const { databaseUrl, relay, server, startRainCycle, runCycleOnNewServer } = await startDeployment();
-    const client = await connectClient(databaseUrl);
-    await client.query('BEGIN; SELECT FROM bookmarks FOR UPDATE');
+    const releaseLock = await lockBookmarks(databaseUrl);
     await startRainCycle();
     await waitForBlockedSessions(databaseUrl, 1);
     await server.sendSignal('SIGKILL');
-    await client.query('COMMIT');
+    await releaseLock();
 
     await runCycleOnNewServer();
 

@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { MINUTE_MS } from '../../../core/time/durations';
 import { OFFICE } from '../../factories/subscription';
-import { connectClient, createTestDatabase, waitForBlockedSessions } from '../testDatabase';
+import { createTestDatabase, lockBookmarks, waitForBlockedSessions } from '../testDatabase';
 import { startTestServer, type TestServer } from '../testServer';
 
 // One batch at a time makes the order of events deterministic.
@@ -170,14 +170,13 @@ describe('a write during a cycle', () => {
     await server.putSubscription();
     server.feed.setRainfall(1);
     // The PUT locks the install, then blocks on its bookmark. The cycle blocks on the install.
-    const client = await connectClient(server.databaseUrl);
-    await client.query('BEGIN; SELECT FROM bookmarks FOR UPDATE');
+    const releaseLock = await lockBookmarks(server.databaseUrl);
     const rename = server.putSubscription({ bookmarks: [{ ...OFFICE, name: 'Studio' }] });
     await waitForBlockedSessions(server.databaseUrl, 1);
     const cycle = server.runNextCycle();
     await waitForBlockedSessions(server.databaseUrl, 2);
 
-    await Promise.all([client.query('COMMIT'), rename, cycle]);
+    await Promise.all([releaseLock(), rename, cycle]);
 
     expect(server.getPushTitles()).toEqual(['Rain started near Studio']);
   });

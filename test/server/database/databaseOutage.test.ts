@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { startDatabaseProxy } from '../../fakes/databaseProxy';
-import { connectClient, createTestDatabase, waitForBlockedSessions } from '../testDatabase';
+import { createTestDatabase, lockBookmarks, waitForBlockedSessions } from '../testDatabase';
 import { startTestServer } from '../testServer';
 
 async function startProxiedServer() {
@@ -61,13 +61,12 @@ test('accepts writes again after the outage', async () => {
 test('sends the pushes of an interrupted transaction once, in the next cycle', async () => {
   const { databaseUrl, proxy, server } = await startProxiedServer();
   server.feed.setRainfall(1);
-  const client = await connectClient(databaseUrl);
-  await client.query('BEGIN; SELECT FROM bookmarks FOR UPDATE');
+  const releaseLock = await lockBookmarks(databaseUrl);
   const interruptedCycle = server.runNextCycle();
   await waitForBlockedSessions(databaseUrl, 1);
   proxy.startOutage();
   await expect(interruptedCycle).rejects.toThrow('The database is unavailable');
-  await client.query('COMMIT');
+  await releaseLock();
   proxy.endOutage();
 
   await server.runNextCycle();
