@@ -85,6 +85,14 @@ test.each([
   expect(notification?.body).toBe('200 hotspots detected on 17 Jan. Haze may follow.');
 });
 
+test('does not hold a second count of one day', () => {
+  const count = createCount('2027-01-18', 300);
+  const { state: sentState } = evaluateAt('2027-01-18T07:00', createCount('2027-01-17', 200));
+  const { state } = evaluateAt('2027-01-18T23:00', count, { state: sentState, isQuiet: true });
+
+  expect(evaluateAt('2027-01-19T07:00', count, { state }).notification).toBeNull();
+});
+
 test('discards a held count that is revised to 120', () => {
   const { state } = evaluateAt('2027-01-18T23:00', createCount('2027-01-18', 200), { isQuiet: true });
 
