@@ -6,7 +6,7 @@ import { type CaptureContext, captureScreen, changeScreenHeight, test } from './
 import { relaunchOffline } from './relaunchOffline';
 
 /** The height that each screen needs, beyond the phone's, to show whole. */
-const EXTRA_HEIGHTS = { sun: 1000, moon: 750, tides: 1500, 'night-sky': 1600 };
+const EXTRA_HEIGHTS = { sun: 1150, moon: 850, tides: 1700, 'night-sky': 1800 };
 
 async function openScreen({ app, page }: CaptureContext, path: string, date?: string): Promise<void> {
   await app.launch(path);
@@ -29,7 +29,7 @@ for (const [name, extraHeight] of Object.entries(EXTRA_HEIGHTS)) {
 
 captureScreen('sun-dragged', async (context) => {
   await openScreen(context, '/sun');
-  await dragAcross(context.page.getByRole('slider'), 0.5, 0.845);
+  await dragAcross(context.page.getByRole('slider'), 0.5, 0.795);
 });
 
 captureScreen('sun-zero-shadow-day', (context) => openScreen(context, '/sun', '2027-03-24'));

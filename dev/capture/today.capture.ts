@@ -4,7 +4,7 @@ import { type CaptureContext, captureScreen, changeScreenHeight, test } from './
 import { relaunchOffline } from './relaunchOffline';
 import { LONGEST_NAME, LONGEST_NOWCAST_TEXT, OFFICE } from './sampleBookmarks';
 
-const EXTRA_HEIGHT = 1250;
+const EXTRA_HEIGHT = 1450;
 
 async function openToday({ app, page }: CaptureContext, bookmarks = [OFFICE]): Promise<void> {
   await app.launch('/today', { bookmarks, device: { wereNotificationsRequested: true } });

@@ -1,9 +1,8 @@
 import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
 import type { ReactElement } from 'react';
-import { RADII } from '../../theme/metrics';
 import { ActionNotice } from '../components/Notice';
-import { Skeleton } from '../components/Skeleton';
 import { useRefresh } from '../weather/useRefresh';
+import { CardSkeleton } from './CardSkeleton';
 
 interface CardFallbackProps {
   /** Completes "load …", such as "the tide table". */
@@ -16,7 +15,7 @@ interface CardFallbackProps {
 export function CardFallback({ subject, hasFailed, skeletonHeight }: CardFallbackProps): ReactElement {
   const { isRefreshing, requestRefresh } = useRefresh();
   if (!hasFailed || isRefreshing) {
-    return <Skeleton height={skeletonHeight} radius={RADII.card} />;
+    return <CardSkeleton height={skeletonHeight} />;
   }
   return (
     <ActionNotice

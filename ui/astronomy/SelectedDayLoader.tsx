@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import type { AstroDay } from '../../core/astronomy/astroDay';
-import { RADII } from '../../theme/metrics';
-import { Skeleton } from '../components/Skeleton';
 import { NoDataState } from '../weather/NoDataState';
 import { formatDateLabel } from './astronomyTexts';
+import { CardSkeleton } from './CardSkeleton';
 import { useAstronomy } from './useAstronomy';
 import { useSelectedDate } from './useSelectedDate';
 
@@ -23,5 +22,5 @@ export function SelectedDayLoader({ skeletonHeights, children }: SelectedDayLoad
   if (hasFailed) {
     return <NoDataState subject={`the sun, moon and tides for ${formatDateLabel(date, today)}`} />;
   }
-  return skeletonHeights.map((height, index) => <Skeleton key={index} height={height} radius={RADII.card} />);
+  return skeletonHeights.map((height, index) => <CardSkeleton key={index} height={height} />);
 }

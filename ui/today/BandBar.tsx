@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { styled } from 'styled-components/native';
-import type { BandScale } from '../../core/weather/bands';
+import { type BandScale, findBand } from '../../core/weather/bands';
 import { RADII, SPACING } from '../../theme/metrics';
 import { getBandPosition } from './bandPosition';
 
@@ -34,9 +34,8 @@ const Knob = styled.View`
   height: ${KNOB_SIZE}px;
   margin-left: ${-KNOB_SIZE / 2}px;
   border-width: 3px;
-  border-color: ${({ theme }) => theme.colors.surface};
+  border-color: ${({ theme }) => theme.colors.textHeading};
   border-radius: ${RADII.pill}px;
-  background-color: ${({ theme }) => theme.colors.textHeading};
 `;
 
 /** Hidden from screen readers: the card names the band. */
@@ -46,7 +45,14 @@ export function BandBar({ scale, bandColors, value }: BandBarProps): ReactElemen
       {bandColors.map((color) => (
         <Segment key={color} $color={value === undefined ? undefined : color} />
       ))}
-      {value !== undefined && <Knob style={{ left: `${getBandPosition(scale, value) * 100}%` }} />}
+      {value !== undefined && (
+        <Knob
+          style={{
+            left: `${getBandPosition(scale, value) * 100}%`,
+            backgroundColor: bandColors[findBand(scale, value).severity],
+          }}
+        />
+      )}
     </Track>
   );
 }

@@ -4,10 +4,9 @@ import { formatTimeOfDay } from '../../core/time/singaporeTime';
 import type { CurrentConditions } from '../../core/weather/currentConditions';
 import { formatTemperature, MISSING_VALUE_TEXT } from '../../core/weather/formatValues';
 import type { WeatherSourceKey } from '../../core/weather/weatherCache';
-import { RADII, SPACING } from '../../theme/metrics';
+import { CardSkeleton } from '../astronomy/CardSkeleton';
 import { Card } from '../components/Card';
 import { Column, Row } from '../components/Flex';
-import { Skeleton } from '../components/Skeleton';
 import { Text } from '../components/Text';
 import { ConditionIcon } from '../weather/ConditionIcon';
 import { DATA_UNAVAILABLE_MESSAGE } from '../weather/SourceNotices';
@@ -17,7 +16,7 @@ import { CardWarning } from './CardWarning';
 import { ReadingStats } from './ReadingStats';
 import { useTodayForecast } from './useTodayForecast';
 
-const ICON_SIZE = 88;
+const ICON_SIZE = 84;
 
 export const CONDITIONS_SOURCE_KEYS: WeatherSourceKey[] = [
   'temperature',
@@ -49,12 +48,43 @@ function TemperatureRange(): ReactElement {
   );
 }
 
+function TemperatureAndNowcast({ conditions }: { conditions: CurrentConditions }): ReactElement {
+  const { temperature, nowcast } = conditions;
+  return (
+    <Row $gap="sm" $align="flex-start">
+      <Column $grow>
+        <Row $gap="md">
+          <StaleScope isStale={temperature?.isStale}>
+            <Text variant="display" weight={temperature ? 'extrabold' : 'regular'}>
+              {formatTemperature(temperature?.value)}
+            </Text>
+          </StaleScope>
+          <TemperatureRange />
+        </Row>
+        <StaleScope isStale={nowcast?.isStale}>
+          <Text color="textSecondary">
+            Next 2 h{' '}
+            <Text weight="semibold" color="textHeading">
+              {nowcast?.text ?? MISSING_VALUE_TEXT}
+            </Text>
+          </Text>
+        </StaleScope>
+      </Column>
+      {nowcast && (
+        <StaleScope isStale={nowcast.isStale}>
+          <ConditionIcon name={nowcast.iconName} size={ICON_SIZE} />
+        </StaleScope>
+      )}
+    </Row>
+  );
+}
+
 export function ConditionsCard({ location, conditions }: ConditionsCardProps): ReactElement {
   const { temperature, nowcast } = conditions;
   const { isUnavailable } = useSourceStatus(...CONDITIONS_SOURCE_KEYS);
   const { isLoading } = useSourceStatus('temperature');
   if (isLoading && temperature === undefined) {
-    return <Skeleton height={207} radius={RADII.card} />;
+    return <CardSkeleton height={207} />;
   }
   return (
     <Card>
@@ -68,27 +98,7 @@ export function ConditionsCard({ location, conditions }: ConditionsCardProps): R
               </Text>
             )}
           </Row>
-          <Row $gap="md">
-            <StaleScope isStale={temperature?.isStale}>
-              <Text variant="display">{formatTemperature(temperature?.value)}</Text>
-            </StaleScope>
-            <TemperatureRange />
-            {nowcast && (
-              <StaleScope isStale={nowcast.isStale}>
-                <Column style={{ marginVertical: -SPACING.md }}>
-                  <ConditionIcon name={nowcast.iconName} size={ICON_SIZE} />
-                </Column>
-              </StaleScope>
-            )}
-          </Row>
-          <StaleScope isStale={nowcast?.isStale}>
-            <Text color="textSecondary">
-              Next 2 h{' '}
-              <Text weight="semibold" color="textHeading">
-                {nowcast?.text ?? MISSING_VALUE_TEXT}
-              </Text>
-            </Text>
-          </StaleScope>
+          <TemperatureAndNowcast conditions={conditions} />
         </Column>
         {isUnavailable && <CardWarning>{DATA_UNAVAILABLE_MESSAGE}</CardWarning>}
       </Column>

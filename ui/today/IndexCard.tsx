@@ -3,12 +3,12 @@ import { type BandScale, findBand } from '../../core/weather/bands';
 import type { Measurement } from '../../core/weather/currentConditions';
 import { formatInteger } from '../../core/weather/formatValues';
 import type { WeatherSourceKey } from '../../core/weather/weatherCache';
-import { RADII, SPACING } from '../../theme/metrics';
+import { SPACING } from '../../theme/metrics';
+import { CardSkeleton } from '../astronomy/CardSkeleton';
 import { Card } from '../components/Card';
 import { CardHeader } from '../components/CardHeader';
 import { Column, Row } from '../components/Flex';
 import type { IconGlyph } from '../components/Icon';
-import { Skeleton } from '../components/Skeleton';
 import { Text } from '../components/Text';
 import { DATA_UNAVAILABLE_MESSAGE } from '../weather/SourceNotices';
 import { StaleScope } from '../weather/StaleScope';
@@ -41,7 +41,7 @@ export function IndexCard({
   if (isLoading && measurement === undefined) {
     return (
       <Column $grow>
-        <Skeleton height={131} radius={RADII.card} />
+        <CardSkeleton height={131} />
       </Column>
     );
   }

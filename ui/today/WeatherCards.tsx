@@ -33,7 +33,7 @@ export function WeatherCards(): ReactElement {
           scale={UV_BANDS}
           bandColors={BAND_COLORS.uv}
         >
-          <Text variant="caption">{`Today's high: ${formatInteger(forecast?.uvMax)}`}</Text>
+          <Text variant="caption">Forecast high: {formatInteger(forecast?.uvMax)}</Text>
         </IndexCard>
         <IndexCard
           title="24-hr PSI"

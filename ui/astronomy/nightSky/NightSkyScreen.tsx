@@ -2,11 +2,13 @@ import type { ReactElement } from 'react';
 import { type DetailCardsProps, DetailScreen } from '../DetailScreen';
 import { NightCard } from './NightCard';
 import { PlanetCard } from './PlanetCard';
+import { SelectedDateEvents } from './SelectedDateEvents';
 import { SkyEventsCard } from './SkyEventsCard';
 
 function NightSkyCards({ day, onOpenDate }: DetailCardsProps): ReactElement {
   return (
     <>
+      <SelectedDateEvents />
       <NightCard day={day} />
       {day.planets.map((planet) => (
         <PlanetCard key={planet.name} planet={planet} />

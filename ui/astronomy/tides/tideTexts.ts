@@ -9,7 +9,7 @@ import { formatDateLabel, formatDuration, type Summary } from '../astronomyTexts
 export const TIDE_TYPE_LABELS: Record<Tide['type'], string> = { high: 'High', low: 'Low' };
 
 export const NO_TIDES_SUMMARY: Summary = {
-  headline: 'No tides for this date',
+  headline: 'No tide times for this date',
   detail: `Tide predictions cover ${getYear(TIDE_DATE_RANGE.firstDate)} to ${getYear(TIDE_DATE_RANGE.lastDate)}.`,
 };
 
@@ -32,7 +32,7 @@ export function summarizeTideDay(day: AstroDay, today: string): Summary {
   }
   return {
     headline: describeTide(extremes.lowest),
-    detail: `${formatDateLabel(day.date, today)} · ${describeTide(extremes.highest)}`,
+    detail: `${formatDateLabel(day.date, today)} · High at ${formatEventTime(extremes.highest.time)}`,
   };
 }
 
