@@ -7,17 +7,24 @@ export function listTemperatures(periods: readonly ForecastPeriod[]): number[] {
   return periods.flatMap(({ weather }) => weather?.temperatureCelsius ?? []);
 }
 
-/** Returns whether the period at `index` is the warmest or coolest near it. The earliest wins a tie. */
-export function isTemperatureExtreme(periods: readonly ForecastPeriod[], index: number): boolean {
+/** Classifies the period at `index` if it is the warmest or coolest near it. The earliest wins a tie. */
+export function findTemperatureExtreme(
+  periods: readonly ForecastPeriod[],
+  index: number,
+): 'high' | 'low' | undefined {
   const temperature = periods[index]?.weather?.temperatureCelsius;
   if (temperature === undefined) {
-    return false;
+    return undefined;
   }
   const earlierValues = listTemperatures(periods.slice(Math.max(0, index - NEIGHBOUR_COUNT), index));
   const laterValues = listTemperatures(periods.slice(index + 1, index + 1 + NEIGHBOUR_COUNT));
-  const isMaximum = temperature > Math.max(...earlierValues) && temperature >= Math.max(...laterValues);
-  const isMinimum = temperature < Math.min(...earlierValues) && temperature <= Math.min(...laterValues);
-  return isMaximum || isMinimum;
+  if (temperature > Math.max(...earlierValues) && temperature >= Math.max(...laterValues)) {
+    return 'high';
+  }
+  if (temperature < Math.min(...earlierValues) && temperature <= Math.min(...laterValues)) {
+    return 'low';
+  }
+  return undefined;
 }
 
 /** Returns the earliest period with the most rain, or undefined when all are dry. */

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { listForecastPeriods } from '../../../core/forecast/forecastPeriods';
-import { findWettestPeriod, isTemperatureExtreme } from '../../../core/forecast/periodExtremes';
+import { findTemperatureExtreme, findWettestPeriod } from '../../../core/forecast/periodExtremes';
 import type { HourlyForecast } from '../../../core/weather/schemas';
 import { NOON_MS } from '../../factories/weather';
 import { createHourlyEntry } from './hourlyEntry';
@@ -12,21 +12,21 @@ function createPeriods(hours: (Partial<HourlyForecast> | null)[]) {
   });
 }
 
-function listExtremeIndexes(temperatures: (number | null)[]) {
+function getExtremesByIndex(temperatures: (number | null)[]) {
   const periods = createPeriods(temperatures.map((temp) => (temp === null ? null : { temp })));
-  return [...periods.keys()].filter((index) => isTemperatureExtreme(periods, index));
+  return Object.fromEntries(periods.map((_period, index) => [index, findTemperatureExtreme(periods, index)]));
 }
 
 test('finds the highs and lows, and skips a small dip between them', () => {
-  expect(listExtremeIndexes([25, 28, 27, 32, 30, 27, 24, 26])).toEqual([0, 3, 6]);
+  expect(getExtremesByIndex([25, 28, 27, 32, 30, 27, 24, 26])).toEqual({ 0: 'low', 3: 'high', 6: 'low' });
 });
 
 test('takes the first of two equal highs', () => {
-  expect(listExtremeIndexes([25, 31, 31, 28])).toEqual([0, 1]);
+  expect(getExtremesByIndex([25, 31, 31, 28])).toEqual({ 0: 'low', 1: 'high' });
 });
 
 test('does not take a gap for a low', () => {
-  expect(listExtremeIndexes([31, null, 26, 28])).toEqual([0, 2]);
+  expect(getExtremesByIndex([31, null, 26, 28])).toEqual({ 0: 'high', 2: 'low' });
 });
 
 test('finds the earliest period with the most rain', () => {

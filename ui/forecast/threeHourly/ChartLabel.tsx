@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text as SvgText } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
+import { clampValue } from '../../../core/clampValue';
 import type { ColorToken } from '../../../theme/colors';
 import { FONT_FAMILIES, type FontWeight, TEXT_VARIANTS } from '../../../theme/typography';
 
@@ -30,7 +31,7 @@ export function ChartLabel({
   const halfWidth = (text.length * CHARACTER_WIDTH) / 2;
   return (
     <SvgText
-      x={Math.min(Math.max(centerX, halfWidth), chartWidth - halfWidth)}
+      x={clampValue(centerX, halfWidth, chartWidth - halfWidth)}
       y={baselineY}
       textAnchor="middle"
       fontFamily={FONT_FAMILIES[weight]}

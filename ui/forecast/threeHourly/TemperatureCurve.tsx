@@ -3,7 +3,6 @@ import { Fragment, type ReactElement } from 'react';
 import { Circle, Defs, G, LinearGradient, Path, Stop } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
 import { TEMPERATURE_CURVE_COLORS } from '../../../theme/forecastColors';
-import { SPACING } from '../../../theme/metrics';
 import { BASELINE_Y, type ChartPoint } from './chartGeometry';
 import { ChartLabel } from './ChartLabel';
 
@@ -41,7 +40,6 @@ export function TemperatureCurve({ points, width }: { points: ChartPoint[]; widt
       </G>
       {points.map(
         ({ x, temperatureY, temperatureLabel }) =>
-          temperatureY !== undefined &&
           temperatureLabel !== undefined && (
             <Fragment key={x}>
               <Circle
@@ -54,9 +52,9 @@ export function TemperatureCurve({ points, width }: { points: ChartPoint[]; widt
                 strokeOpacity={artworkOpacity}
               />
               <ChartLabel
-                text={temperatureLabel}
+                {...temperatureLabel}
                 centerX={x}
-                baselineY={temperatureY - SPACING.md}
+
                 chartWidth={width}
                 color="textHeading"
               />

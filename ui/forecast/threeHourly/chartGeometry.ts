@@ -1,20 +1,22 @@
 import type { ForecastPeriod } from '../../../core/forecast/forecastPeriods';
 import {
+  findTemperatureExtreme,
   findWettestPeriod,
-  isTemperatureExtreme,
   listTemperatures,
 } from '../../../core/forecast/periodExtremes';
 import { formatRainTotal } from '../../../core/forecast/periodTexts';
 import { formatTemperature } from '../../../core/weather/formatValues';
 
-export const CHART_HEIGHT = 176;
+export const CHART_HEIGHT = 190;
 /** The rain bars stand on this line, and the time labels are below it. */
-export const BASELINE_Y = 154;
+export const BASELINE_Y = 168;
 
 const CURVE_CENTER_Y = 58;
 const CURVE_HEIGHT = 56;
-const MAX_BAR_HEIGHT = 42;
-const MIN_BAR_HEIGHT = 4;
+const MIN_BAR_HEIGHT = 3;
+const BAR_HEIGHT_RANGE = 39;
+/** From a point to its label's baseline. The label is on the outside of the curve's bend. */
+const LABEL_OFFSETS_Y = { high: -10, low: 19 };
 
 // The scales have a minimum span, so that a drizzle or a change of one degree does not fill the chart.
 const MIN_TEMPERATURE_SPAN_CELSIUS = 4;
@@ -24,7 +26,7 @@ const MIN_RAIN_SPAN_MM = 5;
 export interface ChartPoint {
   x: number;
   temperatureY?: number;
-  temperatureLabel?: string;
+  temperatureLabel?: { text: string; baselineY: number };
   /** Zero for a dry period. */
   barHeight?: number;
   rainLabel?: string;
@@ -45,13 +47,16 @@ export function createChartPoints(periods: readonly ForecastPeriod[], width: num
       return { x };
     }
     const { temperatureCelsius, rainMm } = period.weather;
+    const temperatureY = CURVE_CENTER_Y - ((temperatureCelsius - centerCelsius) / spanCelsius) * CURVE_HEIGHT;
+    const extreme = findTemperatureExtreme(periods, index);
     return {
       x,
-      temperatureY: CURVE_CENTER_Y - ((temperatureCelsius - centerCelsius) / spanCelsius) * CURVE_HEIGHT,
-      barHeight: rainMm > 0 ? Math.max((rainMm / rainSpanMm) * MAX_BAR_HEIGHT, MIN_BAR_HEIGHT) : 0,
-      temperatureLabel: isTemperatureExtreme(periods, index)
-        ? formatTemperature(temperatureCelsius)
-        : undefined,
+      temperatureY,
+      temperatureLabel: extreme && {
+        text: formatTemperature(temperatureCelsius),
+        baselineY: temperatureY + LABEL_OFFSETS_Y[extreme],
+      },
+      barHeight: rainMm > 0 ? MIN_BAR_HEIGHT + (rainMm / rainSpanMm) * BAR_HEIGHT_RANGE : 0,
       rainLabel: period === wettestPeriod ? `${formatRainTotal(period.weather)} mm` : undefined,
     };
   });

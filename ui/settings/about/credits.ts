@@ -11,7 +11,7 @@ export const CREDITS = [
   {
     title: 'Coasts, towns and runways',
     text:
-      'Johor, the Riau Islands and territorial waters © OpenStreetMap contributors (ODbL 1.0). ' +
+      '© OpenStreetMap contributors (ODbL 1.0) for Johor, the Riau Islands and territorial waters. ' +
       'Neighbouring towns from GeoNames (CC BY 4.0). Runways from OurAirports (ODbL 1.0).',
   },
   {
