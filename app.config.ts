@@ -4,6 +4,7 @@ import type { ExpoConfig } from 'expo/config';
 import { BLOCKED_ANDROID_PERMISSIONS } from './config/androidPermissions';
 import { parseBuildSettings } from './config/buildSettings';
 import { ANDROID_WIDGET_OPTIONS, createIosWidgetOptions } from './config/widgetPlugins';
+import { withIosSourceMap } from './config/withIosSourceMap';
 import { withoutUnusedIosCapabilities } from './config/withoutUnusedIosCapabilities';
 import { version } from './package.json';
 import { DARK_COLORS, LIGHT_COLORS } from './theme/colors';
@@ -70,5 +71,5 @@ const config: ExpoConfig = {
   ],
 };
 
-// Mods run in reverse order of registration, so this one runs after those of `plugins`.
-export default withoutUnusedIosCapabilities(config);
+// Mods run in reverse order of registration, so these run after those of `plugins`.
+export default withoutUnusedIosCapabilities(withIosSourceMap(config));

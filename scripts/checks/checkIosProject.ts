@@ -18,6 +18,7 @@ export function checkIosProject(projectDirectory: string): void {
     xcodeProject.includes('com.apple.product-type.app-extension'),
     'The Xcode project has no extension target',
   );
+  ok(xcodeProject.includes('SOURCEMAP_FILE ='), 'The Xcode project does not set SOURCEMAP_FILE');
   match(
     readProjectFile(`ExpoWidgetsTarget/${IOS_WIDGET_NAME}.swift`),
     /supportedFamilies\(\[\.systemSmall, \.systemMedium\]\)/,
