@@ -100,3 +100,10 @@ test('the banner returns after 7 days without the app store', async ({ app, back
 
   await expect(page.getByText('Test banner')).toBeVisible();
 });
+
+test('the map has no banner slot without the gateways', async ({ app, page }) => {
+  await app.launch('/', { device: { hasAdGateways: false } });
+
+  await expect(page.getByRole('button', { name: 'Full screen' })).toBeVisible();
+  await expect(page.getByTestId('banner-slot')).toHaveCount(0);
+});

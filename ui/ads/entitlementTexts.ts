@@ -9,6 +9,8 @@ interface EntitlementTexts {
   badge?: BadgeProps;
 }
 
+// No-break spaces keep the date on one line with large text.
+const DATE_PATTERN = 'D\u00A0MMM\u00A0YYYY';
 const OFFER_MESSAGE = 'No banner and no full-screen ads. Billed yearly by your app store.';
 
 export const PENDING_PURCHASE_TEXTS: EntitlementTexts = {
@@ -36,7 +38,7 @@ export const FAILURE_TEXTS: Partial<Record<BillingOutcome, EntitlementTexts>> = 
 };
 
 export function describeEntitlement(status: EntitlementStatus, expiresAt: string | null): EntitlementTexts {
-  const expiryDate = expiresAt && formatSingaporeTime(Date.parse(expiresAt), 'D MMM YYYY');
+  const expiryDate = expiresAt && formatSingaporeTime(Date.parse(expiresAt), DATE_PATTERN);
   switch (status) {
     case 'none':
       return { title: 'More map, no ads', message: OFFER_MESSAGE };

@@ -100,7 +100,7 @@ describe('purchase', () => {
     await pressControl(PURCHASE_LABEL);
 
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
-      'Ad-free until 18 Jan 2028. Thank you for supporting Raintree.',
+      'Ad-free until 18\u00A0Jan\u00A02028. Thank you for supporting Raintree.',
     );
   });
 
