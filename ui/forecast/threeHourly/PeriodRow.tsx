@@ -26,6 +26,7 @@ const Container = styled(Row)`
 
 const Cell = styled.View`
   min-width: 14%;
+  padding: 0px ${SPACING.xs}px;
   align-items: center;
 `;
 
