@@ -24,7 +24,7 @@ export const PRIVACY_STATEMENTS = [
   {
     title: 'Deleting your data',
     text:
-      'Turn off every alert, and the server deletes all of this as soon as your phone is online. ' +
+      'Turn off every alert, and the server deletes all of this as soon as the app can reach it. ' +
       "Do that before you uninstall: removing the app doesn't tell the server.",
   },
 ];
