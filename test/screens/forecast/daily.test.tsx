@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 import { MINUTE_MS } from '../../../core/time/durations';
 import { createDailyForecast } from '../../factories/weather';
 import { advanceTime, launchApp } from '../support/launchApp';
@@ -29,4 +30,14 @@ test('moves "Today" to the next card at Singapore midnight', async () => {
   await advanceTime(MINUTE_MS);
 
   expect(screen.getByLabelText(/^Today, Fair/)).toBeOnTheScreen();
+});
+
+test('loads a newer forecast on pull to refresh', async () => {
+  await launchApp('/forecast');
+  phone.api.routes['/v1/forecast/daily'] = [createDailyForecast({ tMax: 35 })];
+
+  fireEvent(screen.UNSAFE_getAllByType(RefreshControl)[0], 'refresh');
+  await advanceTime();
+
+  expect(screen.getByText('35°')).toBeOnTheScreen();
 });

@@ -1,11 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { closeApp, isSwitchOn, launchApp, pressControl, setSwitch } from '../support/launchApp';
 
-async function openSettingsFromMap() {
-  await launchApp();
-  await pressControl('Settings');
-}
-
 test('opens the map on the chosen default layer after a restart', async () => {
   await launchApp('/settings');
   await pressControl('Default layer');
@@ -26,21 +21,25 @@ test('marks the saved default layer in the list', async () => {
 });
 
 test('removes the marquee from the map when it is switched off', async () => {
-  await openSettingsFromMap();
+  await launchApp();
+  const [marquee] = screen.getAllByText(/^29°C, Cloudy/, { includeHiddenElements: true });
+  await pressControl('Settings');
 
   await setSwitch('Marquee', false);
   await pressControl('Back');
 
-  expect(screen.queryByText(/^29°C, Cloudy/, { includeHiddenElements: true })).toBeNull();
+  expect(marquee).not.toBeOnTheScreen();
 });
 
 test('removes the speaker from the map when text-to-speech is switched off', async () => {
-  await openSettingsFromMap();
+  await launchApp();
+  const speaker = screen.getByLabelText('Read the weather aloud');
+  await pressControl('Settings');
 
   await setSwitch('Text-to-speech', false);
   await pressControl('Back');
 
-  expect(screen.queryByLabelText(/aloud/)).toBeNull();
+  expect(speaker).not.toBeOnTheScreen();
 });
 
 test.each(['Marquee', 'Text-to-speech'])('has %s on by default', async (label) => {
