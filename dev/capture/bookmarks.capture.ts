@@ -1,5 +1,4 @@
 import { MAX_BOOKMARK_COUNT } from '../../core/bookmarks/bookmark';
-import { SINGAPORE_CENTER } from '../../core/geography/singapore';
 import { MINUTE_MS } from '../../core/time/durations';
 import { swipeLeft } from '../harness/gestures';
 import { type CaptureContext, captureScreen, changeScreenHeight } from './captureScreen';
@@ -7,6 +6,7 @@ import { relaunchOffline } from './relaunchOffline';
 import { LONGEST_NAME, LONGEST_NOWCAST_TEXT, OFFICE, SAMPLE_BOOKMARKS } from './sampleBookmarks';
 
 const KEYBOARD_HEIGHT = 280;
+const WOODLANDS = { lat: 1.447, lon: 103.77 };
 
 async function openList({ app }: CaptureContext): Promise<void> {
   await app.launch('/bookmarks', {
@@ -80,7 +80,7 @@ captureScreen('picker-keyboard-invalid-name', async (context) => {
 });
 
 captureScreen('picker-outside-singapore', async ({ app, map, page }) => {
-  await app.launch('/bookmarks/new');
-  await map.dragCoordinate(SINGAPORE_CENTER, { x: 80, y: 190 });
+  await app.launch(`/bookmarks/new?lat=${WOODLANDS.lat}&lon=${WOODLANDS.lon}`);
+  await map.dragCoordinate(WOODLANDS, { x: 60, y: 100 });
   await page.getByText('Choose a place in Singapore').waitFor();
 });

@@ -1,5 +1,6 @@
 import path from 'node:path';
 import { expect, type Page } from '@playwright/test';
+import type { ColorScheme } from '../../theme/colors';
 import { listAccessibilityViolations } from '../harness/accessibility';
 import { test as previewTest } from '../harness/fixtures';
 import type { PreviewApp } from '../harness/previewApp';
@@ -7,6 +8,7 @@ import type { PreviewMap } from '../harness/previewMap';
 import type { DevBackend } from '../server/startDevBackend';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../build/screens');
+const COLOR_SCHEMES: ColorScheme[] = ['light', 'dark'];
 
 export interface CaptureOptions {
   safeAreaInsets: { top: number; bottom: number };
@@ -34,6 +36,13 @@ async function scaleText(page: Page, textScale: number): Promise<void> {
   }, textScale);
 }
 
+async function setColorScheme(page: Page, colorScheme: ColorScheme): Promise<void> {
+  await page.emulateMedia({ colorScheme });
+  await page.evaluate(
+    () => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))),
+  );
+}
+
 /** Makes the phone taller by `heightChange`: negative for an open keyboard, positive to show a long screen whole. */
 export async function changeScreenHeight(page: Page, heightChange: number): Promise<void> {
   const { width, height } = await page.evaluate(() => ({ width: innerWidth, height: innerHeight }));
@@ -51,11 +60,9 @@ export function captureScreen(
     await scaleText(page, textScale);
     await prepareState({ page, app, map, backend });
 
-    for (const colorScheme of ['light', 'dark'] as const) {
-      await page.emulateMedia({ colorScheme });
-      await page.evaluate(
-        () => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))),
-      );
+    // Both screenshots come first, because a toast or a loading state does not last.
+    for (const colorScheme of COLOR_SCHEMES) {
+      await setColorScheme(page, colorScheme);
       if ((await page.locator('.maplibregl-map:visible').count()) > 0) {
         await map.waitUntilIdle();
       }
@@ -63,6 +70,9 @@ export function captureScreen(
         path: path.join(OUTPUT_DIRECTORY, project.name, `${name}-${colorScheme}.png`),
         animations: 'disabled',
       });
+    }
+    for (const colorScheme of COLOR_SCHEMES) {
+      await setColorScheme(page, colorScheme);
       expect.soft(await listAccessibilityViolations(page)).toEqual([]);
     }
   });

@@ -63,6 +63,8 @@ captureScreen('map-long-press', async (context) => {
 captureScreen('map-full-screen', async (context) => {
   await openLayer(context, 'Temperature');
   await context.page.getByRole('button', { name: 'Full screen' }).click();
+  await context.page.getByRole('button', { name: 'Close ad' }).click();
+  await context.page.getByRole('dialog').waitFor({ state: 'detached' });
 });
 
 captureScreen('map-location-denied', async ({ app, map, page }) => {
@@ -72,10 +74,10 @@ captureScreen('map-location-denied', async ({ app, map, page }) => {
   await page.getByText('Location off').waitFor();
 });
 
-captureScreen('map-loading', async ({ app, page }) => {
+captureScreen('map-loading', async ({ app, map, page }) => {
   await page.route('**/v1/**', () => undefined);
   await app.launch();
-  await page.getByText('Loading…').waitFor();
+  await map.waitUntilIdle();
 });
 
 captureScreen('map-source-failed', async (context) => {

@@ -72,7 +72,7 @@ export function BookmarkCard({ bookmark, nowcast, onPress }: BookmarkCardProps):
               <ConditionIcon name={nowcast?.iconName ?? 'unknown'} size={CONDITION_ICON_SIZE} />
             </StaleScope>
             <Column $gap="xxs" $grow>
-              <Row $gap="sm" $justify="space-between">
+              <Row $gap="xs" $justify="space-between" style={{ flexWrap: 'wrap' }}>
                 <Text variant="value">{name}</Text>
                 {rainAlert && (
                   <Badge label={RAIN_STATE_LABELS[lastRainState]} tone={RAIN_STATE_TONES[lastRainState]} />

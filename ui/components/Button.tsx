@@ -11,7 +11,7 @@ import { Touchable } from './Touchable';
 const VARIANTS = {
   primary: { background: 'accent', text: 'onAccent' },
   secondary: { background: 'accentSurface', text: 'textAccent' },
-  destructive: { background: 'divider', text: 'textDestructive' },
+  destructive: { background: 'destructiveSurface', text: 'textDestructive' },
   plain: { background: undefined, text: 'textAccent' },
 } satisfies Record<string, { background: ColorToken | undefined; text: ColorToken }>;
 

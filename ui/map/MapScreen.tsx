@@ -1,10 +1,7 @@
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useServices } from '../../platform/ServicesContext';
-import { selectAreAdsExpected } from '../../state/ads/entitlementSlice';
-import { useAppSelector } from '../../state/hooks';
-import { selectIsFullScreen } from '../../state/map/mapSlice';
 import { BannerSlot } from '../ads/BannerSlot';
+import { useBannerGateway } from '../ads/useBannerGateway';
 import { ScreenBackground } from '../components/Screen';
 import { useGpsFollow } from './camera/useGpsFollow';
 import { useRadarAnimation } from './radar/useRadarAnimation';
@@ -14,10 +11,7 @@ import { useMapDeepLink } from './useMapDeepLink';
 
 export function MapScreen(): ReactElement {
   const insets = useSafeAreaInsets();
-  const { ads } = useServices();
-  const areAdsExpected = useAppSelector(selectAreAdsExpected);
-  const isFullScreen = useAppSelector(selectIsFullScreen);
-  const hasBannerSlot = ads !== undefined && areAdsExpected && !isFullScreen;
+  const bannerGateway = useBannerGateway();
   useMapDeepLink();
   useRadarAnimation();
   useGpsFollow();
@@ -25,8 +19,8 @@ export function MapScreen(): ReactElement {
 
   return (
     <ScreenBackground>
-      <RadarMap bottomInset={hasBannerSlot ? 0 : insets.bottom} />
-      {hasBannerSlot && <BannerSlot gateway={ads} />}
+      <RadarMap bottomInset={bannerGateway ? 0 : insets.bottom} />
+      {bannerGateway && <BannerSlot gateway={bannerGateway} />}
     </ScreenBackground>
   );
 }

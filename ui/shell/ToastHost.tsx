@@ -3,29 +3,27 @@ import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle
 import { type ReactElement, useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import Animated, { FadeInDown, FadeOut } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { styled, ThemeProvider, useTheme } from 'styled-components/native';
+import { styled, useTheme } from 'styled-components/native';
 import { SECOND_MS } from '../../core/time/durations';
 import { useServices } from '../../platform/ServicesContext';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { selectToast, toastDismissed } from '../../state/toast/toastSlice';
 import { CONTROL_HEIGHT, RADII, SPACING } from '../../theme/metrics';
 import { FADE_DURATION_MS } from '../../theme/motion';
-import { THEMES } from '../../theme/themes';
 import { Button } from '../components/Button';
 import { Row } from '../components/Flex';
 import { Icon } from '../components/Icon';
+import { InverseScope } from '../components/InverseScope';
 import { Text } from '../components/Text';
+import { useToastOffset } from './useToastOffset';
 
 const TOAST_DURATION_MS = 4 * SECOND_MS;
 const UNDO_TOAST_DURATION_MS = 8 * SECOND_MS;
-/** Keeps the toast clear of the map's toolbar and the picker's Save button. */
-const BOTTOM_OFFSET = 84;
 
 const Container = styled.View`
   position: absolute;
-  left: ${SPACING.lg}px;
-  right: ${SPACING.lg}px;
+  left: ${SPACING.md}px;
+  right: ${SPACING.md}px;
 `;
 
 const Surface = styled(Row)`
@@ -38,8 +36,8 @@ export function ToastHost(): ReactElement {
   const dispatch = useAppDispatch();
   const toast = useAppSelector(selectToast);
   const { haptics } = useServices();
-  const { scheme, shadows } = useTheme();
-  const insets = useSafeAreaInsets();
+  const { shadows } = useTheme();
+  const bottomOffset = useToastOffset();
 
   useEffect(() => {
     if (toast === null) {
@@ -62,16 +60,13 @@ export function ToastHost(): ReactElement {
   }
 
   return (
-    <Container
-      pointerEvents={toast?.undoAction ? 'box-none' : 'none'}
-      style={{ bottom: insets.bottom + BOTTOM_OFFSET }}
-    >
+    <Container pointerEvents={toast?.undoAction ? 'box-none' : 'none'} style={{ bottom: bottomOffset }}>
       {toast && (
         <Animated.View
           entering={FadeInDown.duration(FADE_DURATION_MS)}
           exiting={FadeOut.duration(FADE_DURATION_MS)}
         >
-          <ThemeProvider theme={THEMES[scheme === 'light' ? 'dark' : 'light']}>
+          <InverseScope>
             <Surface role="alert" style={{ boxShadow: shadows.floating }}>
               <Row $gap="sm" $padding="lg" $grow>
                 <Icon
@@ -83,7 +78,7 @@ export function ToastHost(): ReactElement {
               </Row>
               {toast.undoAction && <Button label="Undo" variant="plain" onPress={handleUndo} />}
             </Surface>
-          </ThemeProvider>
+          </InverseScope>
         </Animated.View>
       )}
     </Container>

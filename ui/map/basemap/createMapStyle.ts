@@ -11,8 +11,9 @@ import { createTransportLayers } from './transportLayers';
 export const ANCHOR_IDS = {
   radarShadow: 'anchor-radar-shadow',
   radar: 'anchor-radar',
+  gpsPosition: 'anchor-gps-position',
   weatherMarkers: 'anchor-weather-markers',
-  userMarkers: 'anchor-user-markers',
+  pins: 'anchor-pins',
   regionCards: 'anchor-region-cards',
 };
 
@@ -36,8 +37,9 @@ export function createMapStyle(
       createAnchorLayer(ANCHOR_IDS.radar),
       createCoastLayer(colors),
       ...createLabelLayers(colors),
+      createAnchorLayer(ANCHOR_IDS.gpsPosition),
       createAnchorLayer(ANCHOR_IDS.weatherMarkers),
-      createAnchorLayer(ANCHOR_IDS.userMarkers),
+      createAnchorLayer(ANCHOR_IDS.pins),
       createAnchorLayer(ANCHOR_IDS.regionCards),
     ],
   };

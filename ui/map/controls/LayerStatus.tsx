@@ -15,9 +15,15 @@ import type { Marker } from '../markers/marker';
 import { useLayerCaption } from './useLayerCaption';
 
 const Caption = styled(FloatingSurface)`
+  flex-direction: row;
+  align-items: center;
   max-width: 100%;
-  padding: 6px ${SPACING.md}px;
   border-radius: ${RADII.callout}px;
+`;
+
+const Lines = styled.View`
+  flex-shrink: 1;
+  padding: 6px ${SPACING.md}px;
 `;
 
 /** Names the markers' quantity and time, and says when their source or the radar is failing. */
@@ -34,19 +40,21 @@ export function LayerStatus({ markers }: { markers: Marker[] }): ReactElement {
   return (
     <Column pointerEvents="box-none" $gap="sm" $align="center">
       <Caption testID="layer-status">
-        <Text variant="caption" weight="semibold" color="textHeading" align="center">
-          {timesMs.length > 0 ? `${caption} · ${formatTimeOfDay(Math.max(...timesMs))}` : caption}
-        </Text>
-        {(isUnavailable || isEmpty) && (
-          <Text variant="caption" weight="bold" color="temperatureText" align="center">
-            {isConnected ? DATA_UNAVAILABLE_MESSAGE : OFFLINE_MESSAGE}
+        <Lines accessible>
+          <Text variant="caption" weight="semibold" color="textHeading" align="center">
+            {timesMs.length > 0 ? `${caption} · ${formatTimeOfDay(Math.max(...timesMs))}` : caption}
           </Text>
-        )}
-        {note !== undefined && (
-          <Text variant="micro" color="textSecondary" align="center">
-            {note}
-          </Text>
-        )}
+          {(isUnavailable || isEmpty) && (
+            <Text variant="caption" weight="bold" color="temperatureText" align="center">
+              {isConnected ? DATA_UNAVAILABLE_MESSAGE : OFFLINE_MESSAGE}
+            </Text>
+          )}
+          {note !== undefined && (
+            <Text variant="micro" color="textSecondary" align="center">
+              {note}
+            </Text>
+          )}
+        </Lines>
         {isEmpty && (
           <Button label="Retry" variant="plain" isCompact isBusy={isRefreshing} onPress={requestRefresh} />
         )}

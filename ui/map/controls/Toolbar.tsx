@@ -16,7 +16,6 @@ import {
   selectIsAnimating,
 } from '../../../state/radar/radarPlaybackSlice';
 import { RADII, SPACING } from '../../../theme/metrics';
-import { Column } from '../../components/Flex';
 import { useRefresh } from '../../weather/useRefresh';
 import { MapButton, MapButtonGroup } from './MapButton';
 
@@ -28,42 +27,27 @@ export function Toolbar(): ReactElement {
 
   return (
     <MapButtonGroup $isHorizontal style={{ padding: SPACING.xs, borderRadius: RADII.sheet }}>
-      <Column $grow>
-        <MapButton icon={GearSixIcon} label="Settings" onPress={() => router.navigate('/settings')} />
-      </Column>
-      <Column $grow>
-        <MapButton
-          icon={isAnimating ? StopIcon : PlayIcon}
-          label="Animate"
-          isOn={isAnimating}
-          onPress={() => dispatch(isAnimating ? animationStopped() : advanceAnimation())}
-        />
-      </Column>
-      <Column $grow>
-        <MapButton
-          icon={IslandIcon}
-          label="Singapore"
-          accessibilityLabel="Fit to Singapore"
-          onPress={() => dispatch(fitIsland())}
-        />
-      </Column>
-      <Column $grow>
-        <MapButton
-          icon={NavigationArrowIcon}
-          label="Follow"
-          accessibilityLabel="Follow GPS"
-          isOn={isFollowing}
-          onPress={() => dispatch(isFollowing ? releaseCamera() : startGpsFollow())}
-        />
-      </Column>
-      <Column $grow>
-        <MapButton
-          icon={ArrowsClockwiseIcon}
-          label="Refresh"
-          isBusy={isRefreshing}
-          onPress={requestRefresh}
-        />
-      </Column>
+      <MapButton icon={GearSixIcon} label="Settings" onPress={() => router.navigate('/settings')} />
+      <MapButton
+        icon={isAnimating ? StopIcon : PlayIcon}
+        label="Animate"
+        isOn={isAnimating}
+        onPress={() => dispatch(isAnimating ? animationStopped() : advanceAnimation())}
+      />
+      <MapButton
+        icon={IslandIcon}
+        label="Singapore"
+        accessibilityLabel="Fit to Singapore"
+        onPress={() => dispatch(fitIsland())}
+      />
+      <MapButton
+        icon={NavigationArrowIcon}
+        label="Follow"
+        accessibilityLabel="Follow GPS"
+        isOn={isFollowing}
+        onPress={() => dispatch(isFollowing ? releaseCamera() : startGpsFollow())}
+      />
+      <MapButton icon={ArrowsClockwiseIcon} label="Refresh" isBusy={isRefreshing} onPress={requestRefresh} />
     </MapButtonGroup>
   );
 }

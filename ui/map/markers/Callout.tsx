@@ -4,13 +4,13 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import { styled, useTheme } from 'styled-components/native';
 import { RADII, SPACING } from '../../../theme/metrics';
 import { FADE_DURATION_MS } from '../../../theme/motion';
+import { InverseScope } from '../../components/InverseScope';
 import type { Size } from '../camera/cameraGeometry';
 
 const WIDTH = 216;
 const POINTER_SIZE = 12;
-/** Distances from the anchor, which clear a pin above it and a bubble below it. */
-const GAP_ABOVE = 38;
-const GAP_BELOW = 28;
+/** The distance from the anchor, which clears a marker. */
+const ANCHOR_GAP = 32;
 /** An anchor nearer than this to the top has no room for the callout above it. */
 const MIN_SPACE_ABOVE = 220;
 
@@ -25,7 +25,7 @@ const Bubble = styled.View`
   width: ${WIDTH}px;
   padding: ${SPACING.md}px;
   border-radius: ${RADII.callout}px;
-  background-color: ${({ theme }) => theme.colors.floatingSurface};
+  background-color: ${({ theme }) => theme.colors.surface};
 `;
 
 const Pointer = styled.View`
@@ -33,7 +33,7 @@ const Pointer = styled.View`
   width: ${POINTER_SIZE}px;
   height: ${POINTER_SIZE}px;
   transform: rotate(45deg);
-  background-color: ${({ theme }) => theme.colors.floatingSurface};
+  background-color: ${({ theme }) => theme.colors.surface};
 `;
 
 /** A React Native view, because the map's own text cannot draw every script that a user may type. */
@@ -43,8 +43,8 @@ export function Callout({ anchor, mapSize, children }: CalloutProps): ReactEleme
   const pointerCenterX = Math.min(Math.max(anchor.x - left, RADII.callout), WIDTH - RADII.callout);
   const isAbove = anchor.y >= MIN_SPACE_ABOVE;
   const bubblePosition = isAbove
-    ? { bottom: mapSize.height - anchor.y + GAP_ABOVE }
-    : { top: anchor.y + GAP_BELOW };
+    ? { bottom: mapSize.height - anchor.y + ANCHOR_GAP }
+    : { top: anchor.y + ANCHOR_GAP };
   const pointerPosition = isAbove ? { bottom: -POINTER_SIZE / 2 } : { top: -POINTER_SIZE / 2 };
 
   return (
@@ -53,14 +53,16 @@ export function Callout({ anchor, mapSize, children }: CalloutProps): ReactEleme
       pointerEvents="box-none"
       style={StyleSheet.absoluteFill}
     >
-      <Bubble
-        testID="callout"
-        aria-live="polite"
-        style={{ left, ...bubblePosition, boxShadow: shadows.floating }}
-      >
-        <Pointer style={{ left: pointerCenterX - POINTER_SIZE / 2, ...pointerPosition }} />
-        {children}
-      </Bubble>
+      <InverseScope>
+        <Bubble
+          testID="callout"
+          aria-live="polite"
+          style={{ left, ...bubblePosition, boxShadow: shadows.floating }}
+        >
+          <Pointer style={{ left: pointerCenterX - POINTER_SIZE / 2, ...pointerPosition }} />
+          {children}
+        </Bubble>
+      </InverseScope>
     </Animated.View>
   );
 }

@@ -37,7 +37,7 @@ function anchorLayers(beforeId: string, layers: PointLayer[]): PointLayer[] {
   return layers.map((layer) => ({ ...layer, beforeId }));
 }
 
-// The cards go over the user's markers, which would otherwise hide their digits.
+// The cards go over the pins, which would otherwise hide their digits.
 const REGION_LAYERS = anchorLayers(ANCHOR_IDS.regionCards, [
   createSymbolLayer('region-cards', 'region', {
     ...IMAGE,
@@ -102,9 +102,10 @@ export function createWeatherMarkerLayers({ colors }: AppTheme): PointLayer[] {
 }
 
 export function createUserMarkerLayers({ colors }: AppTheme): PointLayer[] {
-  return anchorLayers(ANCHOR_IDS.userMarkers, [
+  // The dot goes under the stations' values. Its halo is wider than a bubble, so it always shows.
+  const positionLayers = anchorLayers(ANCHOR_IDS.gpsPosition, [
     createCircleLayer('position-halo', 'position', {
-      'circle-radius': 14,
+      'circle-radius': 20,
       'circle-color': colors.textHeading,
       'circle-opacity': 0.18,
     }),
@@ -114,6 +115,8 @@ export function createUserMarkerLayers({ colors }: AppTheme): PointLayer[] {
       'circle-stroke-color': colors.surface,
       'circle-stroke-width': 2.5,
     }),
+  ]);
+  const pinLayers = anchorLayers(ANCHOR_IDS.pins, [
     createSymbolLayer('pins', 'pin', {
       ...IMAGE,
       ...OVERLAP,
@@ -122,4 +125,5 @@ export function createUserMarkerLayers({ colors }: AppTheme): PointLayer[] {
       'icon-size': interpolateByZoom([9, 0.7], [11, 1]),
     }),
   ]);
+  return [...positionLayers, ...pinLayers];
 }

@@ -6,7 +6,7 @@ import type { RasterOverlayProps } from '../../../platform/map';
 import type { StoredRadarFrame } from '../../../state/radar/radarSlots';
 import { ANCHOR_IDS } from '../basemap/createMapStyle';
 
-const FRAME_OPACITY = 0.9;
+const FRAME_OPACITY = 0.85;
 const SHADOW_OPACITY = 0.4;
 const METERS_PER_KM = 1000;
 
