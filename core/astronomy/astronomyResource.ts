@@ -9,8 +9,8 @@ import { ASTRONOMY_DATE_RANGE } from './dateRange';
 /** Today and the 7 dates after it. */
 const OFFLINE_DAY_COUNT = 8;
 
-/** The Tides screen shows this many dates from the selected one: a whole spring-neap cycle. */
-export const TIDE_CYCLE_DAY_COUNT = 15;
+/** The dates that the Tides screen needs from the selected one. Spring tides start up to 16 days apart. */
+export const TIDE_CYCLE_DAY_COUNT = 17;
 
 export interface AstronomyResponses {
   day: AstroDay;

@@ -17,8 +17,8 @@ export function Pm25Reading({ pm25 }: { pm25: Measurement | undefined }): ReactE
     );
   }
   const band = findBand(PM25_BANDS, pm25.value);
-  // A no-break space keeps the value with its band when the line wraps.
-  const valueText = `${formatInteger(pm25.value)}\u00A0${band.label}`;
+  // No-break spaces keep the value with its band when the line wraps.
+  const valueText = `${formatInteger(pm25.value)} ${band.label}`.replace(/ /g, '\u00A0');
   if (band.severity > 0 && !pm25.isStale) {
     return (
       <CardWarning>

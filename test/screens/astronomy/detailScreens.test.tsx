@@ -65,6 +65,14 @@ test('Tides names the stage of the cycle and the next spring tide', async () => 
   ]);
 });
 
+test('Tides names the following spring tide on the first date of one', async () => {
+  jest.setSystemTime(Date.parse('2027-01-23T12:00:00+08:00'));
+
+  await launchApp('/tides');
+
+  expect(readGroup('Next spring tide')).toBe('Next spring tide Sun 7 Feb');
+});
+
 test('Tides marks each very low tide as daylight or dark', async () => {
   await launchApp('/tides');
 

@@ -35,7 +35,7 @@ const Handle = styled.View`
   height: ${HANDLE_HEIGHT}px;
   padding: 0px ${SPACING.xxs}px;
   border-radius: ${RADII.pill}px;
-  background-color: ${({ theme }) => theme.colors.accentSurface};
+  background-color: ${({ theme }) => theme.colors.divider};
 `;
 
 const Rule = styled.View`

@@ -28,7 +28,7 @@ export function NightCard({ day }: { day: AstroDay }): ReactElement {
         <Stat label="Sunset" value={formatEventTime(day.sunset)} />
         <Stat label="Fully dark" value={formatEventTime(day.astronomicalDusk)} />
         <Stat
-          label={`Sunrise · ${formatDate(getEventDate(day.nextSunrise), 'ddd')}`}
+          label={`${formatDate(getEventDate(day.nextSunrise), 'ddd')} sunrise`}
           value={formatEventTime(day.nextSunrise)}
         />
       </StatRow>

@@ -9,6 +9,7 @@ import { Text } from '../../components/Text';
 import { formatDate } from '../astronomyTexts';
 import { LegendDot } from '../LegendDot';
 
+const BAR_COUNT = 15;
 const PLOT_HEIGHT = 76;
 const POINTS_PER_METER = 20;
 const TOP_HEIGHT_METERS = 3.5;
@@ -45,7 +46,7 @@ export function TideRangeBars({ days }: { days: AstroDaySummary[] }): ReactEleme
   return (
     <Column aria-hidden $gap="sm">
       <Row $align="flex-start">
-        {days.map(({ date, tides, tideCycle }, index) => (
+        {days.slice(0, BAR_COUNT).map(({ date, tides, tideCycle }, index) => (
           <Column key={date} $align="center" $gap="xs" $grow>
             <RangeBar
               tides={tides}

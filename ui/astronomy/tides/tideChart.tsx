@@ -17,7 +17,7 @@ export const TIDE_CHART: ChartDefinition = {
   label: 'Tide chart',
   height: 176,
   // Metres, with room for the labels. One range for all dates makes spring and neap tides comparable.
-  valueRange: { min: -1.5, max: 4.9 },
+  valueRange: { min: -1.7, max: 5 },
   getValue: (day, timeMs) => getTideLevel(day, timeMs)?.heightMeters ?? 0,
   listEvents: (day) => day.tides.map(({ time }) => time),
   Plot: TidePlot,
