@@ -1,8 +1,9 @@
+import { clampValue } from '../../../core/clampValue';
 import { normalizeDegrees } from '../../../core/geography/angles';
 import type { Coordinate } from '../../../core/geography/coordinate';
 import { HOUR_MS } from '../../../core/time/durations';
 import { getPrevailingWind } from './airflow';
-import { calculateMean, clampValue, interpolateValue, roundToTenth } from './arithmetic';
+import { calculateMean, interpolateValue, roundToTenth } from './arithmetic';
 import { getConvection, getDiurnalFactor, getInstability } from './convection';
 import { sampleLocalNoise } from './noise';
 import { convertToRainRateMmPerHour, type RainField, sampleNearbyLevels } from './rainModel';
