@@ -1,10 +1,10 @@
+import { countDaysBetween, DAYS_PER_WEEK, getMonth, getYear, listDates } from '../time/calendar';
 import { addDays } from '../time/singaporeTime';
 import type { AstroDay } from './astroDay';
 import type { AstroEvents } from './astroEvents';
 import type { AstroMonth } from './astroMonth';
 import type { AstroYear } from './astroYear';
-import { countDaysBetween, DAYS_PER_WEEK, getMonth, getYear, listDates, listMonthsOfDates } from './calendar';
-import { ASTRONOMY_DATE_RANGE } from './dateRange';
+import { ASTRONOMY_DATE_RANGE, listMonthsOfDates } from './dateRange';
 
 /** Today and the 7 dates after it. */
 const OFFLINE_DAY_COUNT = 8;

@@ -1,5 +1,5 @@
 import { floorToInterval, MINUTE_MS } from '../time/durations';
-import { formatTimeOfDay, getMinuteOfDay } from '../time/singaporeTime';
+import { formatTimeOfDay, getMinuteOfDay, getSingaporeDate } from '../time/singaporeTime';
 
 /** Rounds `timestamp` to the nearest minute of its own date, so 23:59:35 gives 23:59. */
 export function roundEventTimeMs(timestamp: string): number {
@@ -7,6 +7,10 @@ export function roundEventTimeMs(timestamp: string): number {
   const nearestMinuteMs = floorToInterval(timeMs + MINUTE_MS / 2, MINUTE_MS);
   const isNextMidnight = nearestMinuteMs > timeMs && getMinuteOfDay(nearestMinuteMs) === 0;
   return isNextMidnight ? nearestMinuteMs - MINUTE_MS : nearestMinuteMs;
+}
+
+export function getEventDate(timestamp: string): string {
+  return getSingaporeDate(Date.parse(timestamp));
 }
 
 /** Returns "19:17" for 19:16:40. */

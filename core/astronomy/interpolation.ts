@@ -1,4 +1,4 @@
-import { clampValue } from '../clampValue';
+import { clampValue, interpolateLinearly } from '../arithmetic';
 import { normalizeDegrees } from '../geography/angles';
 import { DAY_MS, HOUR_MS } from '../time/durations';
 
@@ -28,7 +28,7 @@ function findSegment(samples: readonly number[], elapsedMs: number): Segment {
 
 export function interpolateValue(samples: readonly number[], elapsedMs: number): number {
   const { startValue, endValue, fraction } = findSegment(samples, elapsedMs);
-  return startValue + (endValue - startValue) * fraction;
+  return interpolateLinearly(startValue, endValue, fraction);
 }
 
 /** Interpolates along the shorter arc and returns an angle in [0, 360). */

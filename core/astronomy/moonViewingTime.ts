@@ -1,6 +1,6 @@
+import { listTimesOfDate } from '../time/calendar';
 import { MINUTE_MS } from '../time/durations';
 import type { AstroDay } from './astroDay';
-import { listTimesOfDate } from './calendar';
 import { getMoonPosition } from './skyPosition';
 
 const SEARCH_INTERVAL_MS = 30 * MINUTE_MS;

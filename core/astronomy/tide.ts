@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { roundToDecimals } from '../arithmetic';
 import { timestampSchema } from '../time/schemas';
 
 /** Lows of this height or less expose the shore for a walk. */
@@ -21,7 +22,7 @@ export type TideCycle = z.infer<typeof tideCycleSchema>;
 
 /** Returns "2.6 m". Rounding before toFixed prevents "-0.0 m". */
 export function formatTideHeight(heightMeters: number): string {
-  return `${(Math.round(heightMeters * 10) / 10).toFixed(1)} m`;
+  return `${roundToDecimals(heightMeters, 1).toFixed(1)} m`;
 }
 
 /** Returns the lowest and the highest of `tides`, or undefined when it is empty. */

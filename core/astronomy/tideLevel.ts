@@ -1,3 +1,4 @@
+import { interpolateLinearly } from '../arithmetic';
 import type { AstroDay } from './astroDay';
 import type { Tide } from './tide';
 
@@ -30,7 +31,7 @@ export function getTideLevel({ extendedTides }: TideDay, timeMs: number): TideLe
   const timeFraction = (timeMs - previousTimeMs) / (Date.parse(nextTide.time) - previousTimeMs);
   const heightFraction = (1 - Math.cos(Math.PI * timeFraction)) / 2;
   return {
-    heightMeters: previousTide.height + (nextTide.height - previousTide.height) * heightFraction,
+    heightMeters: interpolateLinearly(previousTide.height, nextTide.height, heightFraction),
     trend: nextTide.type === 'high' ? 'rising' : 'falling',
     nextTide,
   };

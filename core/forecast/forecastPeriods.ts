@@ -1,3 +1,4 @@
+import { createSequence } from '../arithmetic';
 import { floorToInterval, HOUR_MS } from '../time/durations';
 import { type ConditionIconName, getConditionIconName } from '../weather/conditions';
 import type { WeatherCache } from '../weather/weatherCache';
@@ -44,7 +45,7 @@ export function listForecastPeriods(
   const durationMs = hoursPerPeriod * HOUR_MS;
 
   function createPeriod(startMs: number): ForecastPeriod {
-    const hoursMs = Array.from({ length: hoursPerPeriod }, (_value, index) => startMs + index * HOUR_MS);
+    const hoursMs = createSequence(startMs, HOUR_MS, hoursPerPeriod);
     const records = hoursMs.flatMap((hourMs) => recordsByHourMs.get(hourMs) ?? []);
     const summary = summarizeWeather(records);
     return {
@@ -58,9 +59,7 @@ export function listForecastPeriods(
     };
   }
 
-  return Array.from({ length: periodCount }, (_value, index) =>
-    createPeriod(firstHourMs + index * durationMs),
-  );
+  return createSequence(firstHourMs, durationMs, periodCount).map(createPeriod);
 }
 
 export function hasAnyWeather(periods: readonly ForecastPeriod[]): boolean {

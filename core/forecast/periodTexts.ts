@@ -2,10 +2,9 @@ import { formatCompassPoint } from '../geography/angles';
 import { formatSingaporeTime, formatTimeOfDay } from '../time/singaporeTime';
 import { getConditionLabel } from '../weather/conditions';
 import { formatDecimal, formatInteger, formatTemperature } from '../weather/formatValues';
-import { getWindArrowDegrees } from '../weather/wind';
+import { getWindArrowDegrees, type Wind } from '../weather/wind';
 import type { ForecastPeriod, PeriodWeather } from './forecastPeriods';
 import { findWettestPeriod, listTemperatures } from './periodExtremes';
-import type { Wind } from './weatherSummary';
 
 /** Returns "6.4", or "6.4+" for a partial total. A partial total of 0 is unknown, so it gives undefined. */
 export function formatRainTotal({ rainMm, isPartial }: PeriodWeather): string | undefined {

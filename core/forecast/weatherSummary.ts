@@ -1,12 +1,8 @@
-import { convertToDegrees, convertToRadians, normalizeDegrees } from '../geography/angles';
+import { calculateMean, calculateSum, roundToDecimals } from '../arithmetic';
+import { normalizeDegrees } from '../geography/angles';
 import { type Condition, CONDITIONS, getWmoCondition } from '../weather/conditions';
 import type { HourlyForecast } from '../weather/schemas';
-
-export interface Wind {
-  speedKmh: number;
-  /** The direction that the wind comes from. */
-  directionDegrees: number;
-}
+import { calculateMeanVector, convertToWind, type Wind } from '../weather/wind';
 
 export interface WeatherSummary {
   condition: Condition;
@@ -15,26 +11,11 @@ export interface WeatherSummary {
   wind: Wind;
 }
 
-function calculateSum(values: number[]): number {
-  return values.reduce((sum, value) => sum + value, 0);
-}
-
-function calculateMean(values: number[]): number {
-  return calculateSum(values) / values.length;
-}
-
-/** Averages as vectors, so that 350° and 10° give 0°. */
+/** The direction is in whole degrees. */
 function calculateMeanWind(records: readonly HourlyForecast[]): Wind {
-  const eastKmh = calculateMean(
-    records.map(({ windSpeed, windDir }) => windSpeed * Math.sin(convertToRadians(windDir))),
-  );
-  const northKmh = calculateMean(
-    records.map(({ windSpeed, windDir }) => windSpeed * Math.cos(convertToRadians(windDir))),
-  );
-  return {
-    speedKmh: Math.hypot(eastKmh, northKmh),
-    directionDegrees: normalizeDegrees(Math.round(convertToDegrees(Math.atan2(eastKmh, northKmh)))),
-  };
+  const winds = records.map(({ windSpeed, windDir }) => ({ speedKmh: windSpeed, directionDegrees: windDir }));
+  const { speedKmh, directionDegrees } = convertToWind(calculateMeanVector(winds));
+  return { speedKmh, directionDegrees: normalizeDegrees(Math.round(directionDegrees)) };
 }
 
 /** Returns the most severe condition, total rain, and mean temperature and wind, or undefined without records. */
@@ -48,7 +29,7 @@ export function summarizeWeather(records: readonly HourlyForecast[]): WeatherSum
     condition: mostSevereCondition,
     temperatureCelsius: calculateMean(records.map(({ temp }) => temp)),
     // Rounded to the displayed 0.1 mm, so that a total that reads as 0 also counts as dry.
-    rainMm: Math.round(calculateSum(records.map(({ rain }) => rain)) * 10) / 10,
+    rainMm: roundToDecimals(calculateSum(records.map(({ rain }) => rain)), 1),
     wind: calculateMeanWind(records),
   };
 }

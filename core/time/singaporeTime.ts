@@ -17,6 +17,11 @@ export function formatSingaporeTime(timeMs: number, pattern: string): string {
   return getWallClock(timeMs).format(pattern);
 }
 
+/** Formats `date` with a Day.js `pattern`. */
+export function formatDate(date: string, pattern: string): string {
+  return formatSingaporeTime(getStartOfDayMs(date), pattern);
+}
+
 /** Returns "16:35". Seconds are truncated. */
 export function formatTimeOfDay(timeMs: number): string {
   return formatSingaporeTime(timeMs, 'HH:mm');

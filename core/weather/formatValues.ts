@@ -1,3 +1,5 @@
+import { roundToDecimals } from '../arithmetic';
+
 export const MISSING_VALUE_TEXT = '–';
 
 /** Returns "26", or a dash for a missing `value`. */
@@ -12,5 +14,5 @@ export function formatTemperature(celsius: number | undefined): string {
 
 /** Returns "1.4", without a trailing zero. */
 export function formatDecimal(value: number | undefined): string {
-  return value === undefined ? MISSING_VALUE_TEXT : String(Math.round(value * 10) / 10);
+  return value === undefined ? MISSING_VALUE_TEXT : String(roundToDecimals(value, 1));
 }

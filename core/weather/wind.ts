@@ -1,15 +1,23 @@
-import { convertToRadians, normalizeDegrees } from '../geography/angles';
+import { calculateMean } from '../arithmetic';
+import { convertToDegrees, convertToRadians, normalizeDegrees } from '../geography/angles';
 import type { MotionVector, StationReading } from './schemas';
 
-const MOTION_DURATION_SECONDS = 600;
-const KMH_PER_METER_PER_SECOND = 3.6;
+/** The distance that air at 1 km/h covers in the 10 minutes of a `MotionVector`. */
+const MOTION_METERS_PER_KMH = 1000 / 6;
 
-/** Returns the bearing that the wind blows toward, given the direction that it comes from. */
-export function getWindHeadingDegrees(windDirectionDegrees: number): number {
-  return normalizeDegrees(windDirectionDegrees + 180);
+export interface Wind {
+  speedKmh: number;
+  /** The direction that the wind comes from. */
+  directionDegrees: number;
 }
 
-/** Returns the rotation of a wind arrow from north, or undefined when the wind is calm or has no direction. */
+/** Points to where the wind comes from. */
+interface UpwindVector {
+  eastKmh: number;
+  northKmh: number;
+}
+
+/** Returns the bearing that the wind blows toward, or undefined when it is calm or has no direction. */
 export function getWindArrowDegrees(
   speedKmh: number,
   windDirectionDegrees: number | null | undefined,
@@ -17,41 +25,50 @@ export function getWindArrowDegrees(
   const isCalm = Math.round(speedKmh) === 0;
   return isCalm || typeof windDirectionDegrees !== 'number'
     ? undefined
-    : getWindHeadingDegrees(windDirectionDegrees);
+    : normalizeDegrees(windDirectionDegrees + 180);
 }
 
-/** Returns undefined when `reading` lacks a speed, or a direction for a non-zero speed. */
-function getStationDisplacement({
-  value: speedKmh,
-  windDirectionDegrees,
-}: StationReading): MotionVector | undefined {
+/** Averages as vectors, so that 350° and 10° give 0°. `winds` must not be empty. */
+export function calculateMeanVector(winds: readonly Wind[]): UpwindVector {
+  return {
+    eastKmh: calculateMean(
+      winds.map((wind) => wind.speedKmh * Math.sin(convertToRadians(wind.directionDegrees))),
+    ),
+    northKmh: calculateMean(
+      winds.map((wind) => wind.speedKmh * Math.cos(convertToRadians(wind.directionDegrees))),
+    ),
+  };
+}
+
+export function convertToWind({ eastKmh, northKmh }: UpwindVector): Wind {
+  return {
+    speedKmh: Math.hypot(eastKmh, northKmh),
+    directionDegrees: normalizeDegrees(convertToDegrees(Math.atan2(eastKmh, northKmh))),
+  };
+}
+
+/** Returns undefined when the reading lacks a speed, or a direction for a non-zero speed. */
+function getStationWind({ value: speedKmh, windDirectionDegrees }: StationReading): Wind | undefined {
   if (speedKmh === 0) {
-    return { dx: 0, dy: 0 };
+    return { speedKmh, directionDegrees: 0 };
   }
   if (speedKmh === null || typeof windDirectionDegrees !== 'number') {
     return undefined;
   }
-  const distanceMeters = (speedKmh / KMH_PER_METER_PER_SECOND) * MOTION_DURATION_SECONDS;
-  const headingRadians = convertToRadians(getWindHeadingDegrees(windDirectionDegrees));
-  return { dx: distanceMeters * Math.sin(headingRadians), dy: distanceMeters * Math.cos(headingRadians) };
+  return { speedKmh, directionDegrees: windDirectionDegrees };
 }
 
-function getRoundedMean(values: number[]): number {
-  const sum = values.reduce((total, value) => total + value, 0);
+function getDisplacementMeters(upwindKmh: number): number {
   // Adding 0 turns -0 into 0.
-  return Math.round(sum / values.length) + 0;
+  return Math.round(-upwindKmh * MOTION_METERS_PER_KMH) + 0;
 }
 
 /** Returns the 10-minute displacement at the vector mean of `windReadings`, or zero without wind data. */
 export function calculateMotionVector(windReadings: readonly StationReading[]): MotionVector {
-  const displacements = windReadings
-    .map(getStationDisplacement)
-    .filter((displacement) => displacement !== undefined);
-  if (displacements.length === 0) {
+  const winds = windReadings.map(getStationWind).filter((wind) => wind !== undefined);
+  if (winds.length === 0) {
     return { dx: 0, dy: 0 };
   }
-  return {
-    dx: getRoundedMean(displacements.map(({ dx }) => dx)),
-    dy: getRoundedMean(displacements.map(({ dy }) => dy)),
-  };
+  const { eastKmh, northKmh } = calculateMeanVector(winds);
+  return { dx: getDisplacementMeters(eastKmh), dy: getDisplacementMeters(northKmh) };
 }

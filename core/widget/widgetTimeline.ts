@@ -1,3 +1,4 @@
+import { createSequence } from '../arithmetic';
 import type { NamedLocation } from '../location/currentLocation';
 import { floorToInterval, HOUR_MS, SECOND_MS } from '../time/durations';
 import { EXPIRED_AGE_MS } from '../weather/dataAge';
@@ -15,10 +16,7 @@ export type WidgetTimeline = [current: WidgetTimelineEntry, ...future: WidgetTim
 
 /** Returns the second after each whole hour of age, up to expiry. The age limits are exclusive. */
 function listHourlyTimesMs(startTimeMs: number): number[] {
-  return Array.from(
-    { length: EXPIRED_AGE_MS / HOUR_MS },
-    (_value, index) => startTimeMs + (index + 1) * HOUR_MS + SECOND_MS,
-  );
+  return createSequence(startTimeMs + HOUR_MS + SECOND_MS, HOUR_MS, EXPIRED_AGE_MS / HOUR_MS);
 }
 
 /** Content can change as data ages by an hour, as a nowcast ends, and on the hour (day and night icons). */

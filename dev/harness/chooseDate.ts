@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { formatDate } from '../../ui/astronomy/astronomyTexts';
+import { formatDate } from '../../core/time/singaporeTime';
 
 /** Chooses `date` in the calendar sheet. Its year must be on the page of years that the sheet opens at. */
 export async function chooseDate(page: Page, date: string): Promise<void> {

@@ -1,6 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 import { LRUCache } from 'lru-cache';
-import { getMonth, getYear } from '../../core/astronomy/calendar';
+import { getMonth, getYear } from '../../core/time/calendar';
 import type { Clock } from '../../core/time/clock';
 import { getSingaporeDate } from '../../core/time/singaporeTime';
 import { parseRequestInput } from '../http/parseRequestInput';

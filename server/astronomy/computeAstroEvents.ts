@@ -1,5 +1,6 @@
 import type { AstroEvents, VeryLowTide } from '../../core/astronomy/astroEvents';
 import { ASTRONOMY_DATE_RANGE, isDateInRange } from '../../core/astronomy/dateRange';
+import { getEventDate } from '../../core/astronomy/eventTime';
 import type { SkyEvent } from '../../core/astronomy/skyEvent';
 import { type Tide, VERY_HIGH_TIDE_METERS, VERY_LOW_TIDE_METERS } from '../../core/astronomy/tide';
 import { getSingaporeDate } from '../../core/time/singaporeTime';
@@ -44,7 +45,7 @@ function listSkyEvents(date: string): SkyEvent[] {
     ...listSolarEclipses(eclipseInterval),
     ...listLunarEclipses(eclipseInterval),
     ...listSeasonalEvents(getDateInterval(date, RANGES_DAYS.seasons)),
-  ]).filter(({ time }) => isDateInRange(getSingaporeDate(Date.parse(time)), ASTRONOMY_DATE_RANGE));
+  ]).filter(({ time }) => isDateInRange(getEventDate(time), ASTRONOMY_DATE_RANGE));
 }
 
 export function computeAstroEvents(date: string): AstroEvents {

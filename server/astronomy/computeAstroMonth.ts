@@ -1,5 +1,5 @@
 import type { AstroMonth } from '../../core/astronomy/astroMonth';
-import { listDatesOfMonth } from '../../core/astronomy/calendar';
+import { listDatesOfMonth } from '../../core/time/calendar';
 import { computeDaySummary } from './computeDaySummary';
 
 export function computeAstroMonth(month: string): AstroMonth {

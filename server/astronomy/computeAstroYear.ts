@@ -1,5 +1,5 @@
 import type { AstroYear } from '../../core/astronomy/astroYear';
-import { getYear, listDates } from '../../core/astronomy/calendar';
+import { getYear, listDates } from '../../core/time/calendar';
 import { formatTimestamp, getStartOfDayMs } from '../../core/time/singaporeTime';
 import { findMinimumBy } from './findMinimumBy';
 import { findSunriseMs, findSunsetMs } from './sunTimes';

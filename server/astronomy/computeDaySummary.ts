@@ -1,4 +1,5 @@
 import { MoonPhase } from 'astronomy-engine';
+import { roundToDecimals } from '../../core/arithmetic';
 import type { AstroDaySummary } from '../../core/astronomy/astroDay';
 import { isDateInRange, TIDE_DATE_RANGE } from '../../core/astronomy/dateRange';
 import { HOUR_MS } from '../../core/time/durations';
@@ -6,7 +7,6 @@ import { formatTimestamp, getStartOfDayMs } from '../../core/time/singaporeTime'
 import { getDateInterval } from './interval';
 import { getMoonIllumination } from './moonDetails';
 import { getMoonPhaseName } from './moonPhases';
-import { roundToDecimals } from './roundToDecimals';
 import { findSunriseMs, findSunsetMs } from './sunTimes';
 import { getTideCycle } from './tideCycle';
 import { listTides } from './tides';

@@ -9,10 +9,10 @@ import {
   SearchHourAngle,
   SearchRiseSet,
 } from 'astronomy-engine';
+import { roundToDecimals } from '../../core/arithmetic';
 import { SINGAPORE_CENTER } from '../../core/geography/singapore';
 import { DAY_MS } from '../../core/time/durations';
 import { getDurationMs, type Interval } from './interval';
-import { roundToDecimals } from './roundToDecimals';
 
 export const OBSERVER = new Observer(SINGAPORE_CENTER.lat, SINGAPORE_CENTER.lon, 0);
 

@@ -1,3 +1,4 @@
+import { clampValue } from '../../core/arithmetic';
 import type { Period } from '../../core/astronomy/astroDay';
 import { DAY_MS } from '../../core/time/durations';
 import { formatTimestamp, getStartOfDayMs } from '../../core/time/singaporeTime';
@@ -22,7 +23,7 @@ export function isInInterval(timeMs: number, { startMs, endMs }: Interval): bool
 }
 
 export function clampToInterval(timeMs: number, { startMs, endMs }: Interval): number {
-  return Math.min(Math.max(timeMs, startMs), endMs);
+  return clampValue(timeMs, startMs, endMs);
 }
 
 /** Returns null when the intervals do not overlap. */

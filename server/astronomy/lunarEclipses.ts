@@ -1,11 +1,11 @@
 import { Body, type LunarEclipseInfo, NextLunarEclipse, SearchLunarEclipse } from 'astronomy-engine';
+import { roundToDecimals } from '../../core/arithmetic';
 import type { Eclipse } from '../../core/astronomy/skyEvent';
 import { DAY_MS, MINUTE_MS } from '../../core/time/durations';
 import { formatTimestamp } from '../../core/time/singaporeTime';
 import { getShadowCoverage } from './earthShadow';
 import { convertToMs, findHorizonCrossingMs } from './ephemeris';
 import { clampToInterval, formatInterval, intersectIntervals, type Interval } from './interval';
-import { roundToDecimals } from './roundToDecimals';
 import { findVisibleInterval } from './visibleInterval';
 
 // The eye detects no shading until the penumbra covers about this fraction of the moon's diameter.

@@ -9,13 +9,13 @@ import {
   Rotation_EQJ_EQD,
   RotationAxis,
 } from 'astronomy-engine';
+import { roundToDecimals } from '../../core/arithmetic';
 import type { MoonDetails } from '../../core/astronomy/astroDay';
 import { getGreatCircleArc } from '../../core/astronomy/greatCircle';
 import { formatTimestamp, getStartOfDayMs } from '../../core/time/singaporeTime';
 import { DEGREES_PER_HOUR, type Direction, findHorizonCrossingMs } from './ephemeris';
 import { getDateInterval } from './interval';
 import { findPhaseMs, FULL_MOON_DEGREES, NEW_MOON_DEGREES } from './moonPhases';
-import { roundToDecimals } from './roundToDecimals';
 import { createTrack, type PositionSample, samplePositions } from './track';
 
 export function getMoonIllumination(time: Date): number {

@@ -1,4 +1,5 @@
 import { Body, Constellation, EquatorFromVector, Illumination } from 'astronomy-engine';
+import { roundToDecimals } from '../../core/arithmetic';
 import {
   type Planet,
   type PlanetName,
@@ -10,7 +11,6 @@ import { HOUR_MS, MINUTE_MS } from '../../core/time/durations';
 import { addDays, formatTimestamp } from '../../core/time/singaporeTime';
 import { findAltitudeCrossingMs, findTransitMs, getHorizontalPosition } from './ephemeris';
 import { clampToInterval, getDateInterval, getDurationMs, type Interval } from './interval';
-import { roundToDecimals } from './roundToDecimals';
 import { findSunAltitudeMs } from './sunTimes';
 import { findVisibleInterval } from './visibleInterval';
 

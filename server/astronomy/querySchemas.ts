@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { monthSchema } from '../../core/astronomy/astroMonth';
-import { getMonth, getYear } from '../../core/astronomy/calendar';
-import { ASTRONOMY_DATE_RANGE, isDateInRange } from '../../core/astronomy/dateRange';
+import { ASTRONOMY_DATE_RANGE, isDateInRange, isMonthSupported } from '../../core/astronomy/dateRange';
+import { getMonth, getYear } from '../../core/time/calendar';
 import { dateSchema } from '../../core/time/schemas';
 
 const { firstDate, lastDate } = ASTRONOMY_DATE_RANGE;
@@ -19,7 +19,7 @@ const supportedDateSchema = dateSchema.refine(
 );
 
 const supportedMonthSchema = monthSchema.refine(
-  (month) => isDateInRange(`${month}-01`, ASTRONOMY_DATE_RANGE),
+  isMonthSupported,
   `Expected a month from ${getMonth(firstDate)} to ${getMonth(lastDate)}`,
 );
 

@@ -1,6 +1,6 @@
 import { type AstroTime, Body, Seasons } from 'astronomy-engine';
-import { getYear, listDates } from '../../core/astronomy/calendar';
 import type { SeasonalEvent } from '../../core/astronomy/skyEvent';
+import { getYear, listDates } from '../../core/time/calendar';
 import { addDays, formatTimestamp, getSingaporeDate } from '../../core/time/singaporeTime';
 import { convertToMs, getEquatorialCoordinates, OBSERVER } from './ephemeris';
 import { findMinimumBy } from './findMinimumBy';

@@ -7,12 +7,12 @@ import {
   NextLocalSolarEclipse,
   SearchLocalSolarEclipse,
 } from 'astronomy-engine';
+import { roundToDecimals } from '../../core/arithmetic';
 import type { Eclipse } from '../../core/astronomy/skyEvent';
 import { formatTimestamp } from '../../core/time/singaporeTime';
 import { getAngularRadiusDegrees, getObscuration, MOON_RADIUS_KM, SUN_RADIUS_KM } from './discGeometry';
 import { convertToMs, findHorizonCrossingMs, getEquatorialCoordinates, OBSERVER } from './ephemeris';
 import { clampToInterval, formatInterval, intersectIntervals, type Interval } from './interval';
-import { roundToDecimals } from './roundToDecimals';
 import { findVisibleInterval } from './visibleInterval';
 
 const MIN_PERCEPTIBLE_OBSCURATION = 0.01;

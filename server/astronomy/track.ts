@@ -1,10 +1,10 @@
 import { type Body, SiderealTime } from 'astronomy-engine';
+import { roundToDecimals } from '../../core/arithmetic';
 import type { Track } from '../../core/astronomy/astroDay';
-import { SAMPLE_COUNT, SAMPLE_INTERVAL_MS } from '../../core/astronomy/interpolation';
+import { SAMPLE_INTERVAL_MS } from '../../core/astronomy/interpolation';
 import { normalizeDegrees } from '../../core/geography/angles';
-import { getStartOfDayMs } from '../../core/time/singaporeTime';
+import { listTimesOfDate } from '../../core/time/calendar';
 import { DEGREES_PER_HOUR, getEquatorialCoordinates, OBSERVER } from './ephemeris';
-import { roundToDecimals } from './roundToDecimals';
 
 export interface PositionSample {
   time: Date;
@@ -14,9 +14,8 @@ export interface PositionSample {
 
 /** Returns the position of `body` every SAMPLE_INTERVAL_MS on `date`, from 00:00 to 24:00. */
 export function samplePositions(body: Body, date: string): PositionSample[] {
-  const startMs = getStartOfDayMs(date);
-  return Array.from({ length: SAMPLE_COUNT }, (_, index) => {
-    const time = new Date(startMs + index * SAMPLE_INTERVAL_MS);
+  return listTimesOfDate(date, SAMPLE_INTERVAL_MS).map((timeMs) => {
+    const time = new Date(timeMs);
     const { ra, dec } = getEquatorialCoordinates(body, time);
     return { time, rightAscensionDegrees: ra * DEGREES_PER_HOUR, declinationDegrees: dec };
   });

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ASTRONOMY_DATE_RANGE, isDateInRange } from '../../core/astronomy/dateRange';
+import { getEventDate } from '../../core/astronomy/eventTime';
 import { Touchable } from '../components/Touchable';
-import { getEventDate } from './astronomyTexts';
 import type { DateLinkProps } from './DetailScreen';
 
 interface EventLinkProps extends DateLinkProps {

@@ -1,13 +1,8 @@
 import type { Period } from '../../core/astronomy/astroDay';
-import { countDaysBetween, getYear } from '../../core/astronomy/calendar';
-import { formatEventTime } from '../../core/astronomy/eventTime';
+import { formatEventTime, getEventDate } from '../../core/astronomy/eventTime';
 import { formatCompassPoint } from '../../core/geography/angles';
-import {
-  formatShortDate,
-  formatSingaporeTime,
-  getSingaporeDate,
-  getStartOfDayMs,
-} from '../../core/time/singaporeTime';
+import { countDaysBetween, getYear } from '../../core/time/calendar';
+import { formatShortDate, getStartOfDayMs } from '../../core/time/singaporeTime';
 
 /** The two lines at the top of a card. */
 export interface Summary {
@@ -25,19 +20,10 @@ export function formatDuration(totalMinutes: number): string {
   return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
 }
 
-/** Formats `date` with a Day.js `pattern`. */
-export function formatDate(date: string, pattern: string): string {
-  return formatSingaporeTime(getStartOfDayMs(date), pattern);
-}
-
 /** Returns "Sat 23 Jan", followed by the year when it is not that of `today`. */
 export function formatDateLabel(date: string, today: string): string {
   const label = formatShortDate(getStartOfDayMs(date));
   return getYear(date) === getYear(today) ? label : `${label} ${getYear(date)}`;
-}
-
-export function getEventDate(timestamp: string): string {
-  return getSingaporeDate(Date.parse(timestamp));
 }
 
 /** Returns "Fri 22 Jan, 20:18". */

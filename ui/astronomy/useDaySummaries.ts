@@ -1,5 +1,5 @@
 import type { AstroDaySummary } from '../../core/astronomy/astroDay';
-import { listMonthsOfDates } from '../../core/astronomy/calendar';
+import { listMonthsOfDates } from '../../core/astronomy/dateRange';
 import { type AstronomyQuery, useAstronomy } from './useAstronomy';
 
 /** Returns the summaries of `dayCount` dates from `firstDate`. They must lie within two months. */

@@ -1,4 +1,4 @@
-import { clampValue } from '../../core/clampValue';
+import { clampValue } from '../../core/arithmetic';
 import { type BandScale, findBand } from '../../core/weather/bands';
 
 /** Returns the position of `value`, from 0 to 1, on a bar that gives each band the same width. */

@@ -1,9 +1,9 @@
+import { interpolateLinearly } from '../../../core/arithmetic';
 import { DAY_MS, floorToInterval, HOUR_MS } from '../../../core/time/durations';
 import { formatTimestamp, getSingaporeDate, getStartOfDayMs } from '../../../core/time/singaporeTime';
 import { REGIONS } from '../../../core/weather/regions';
 import { type HotspotCount, type RegionIndex, regionKeySchema } from '../../../core/weather/schemas';
 import { HOTSPOT_PUBLICATION_DELAY_MS } from '../feedSources';
-import { interpolateValue } from './arithmetic';
 import { getInstability } from './convection';
 import { sampleLocalNoise } from './noise';
 
@@ -15,9 +15,9 @@ export function simulateRegions(nowMs: number): RegionIndex[] {
     const variation = sampleLocalNoise(REGIONS[region], timeMs, 2 * DAY_MS);
     return {
       region,
-      psi24h: Math.round(interpolateValue(62, 44, instability) + 9 * variation),
+      psi24h: Math.round(interpolateLinearly(62, 44, instability) + 9 * variation),
       psi1h: null,
-      pm25_1h: Math.round(interpolateValue(22, 11, instability) + 6 * variation),
+      pm25_1h: Math.round(interpolateLinearly(22, 11, instability) + 6 * variation),
       timestamp: formatTimestamp(timeMs),
     };
   });
@@ -27,5 +27,5 @@ export function simulateRegions(nowMs: number): RegionIndex[] {
 export function simulateHotspots(nowMs: number): HotspotCount {
   const date = getSingaporeDate(nowMs - HOTSPOT_PUBLICATION_DELAY_MS);
   const instability = getInstability(getStartOfDayMs(date));
-  return { date, region: 'Sumatra', count: Math.round(interpolateValue(70, 4, instability)) };
+  return { date, region: 'Sumatra', count: Math.round(interpolateLinearly(70, 4, instability)) };
 }

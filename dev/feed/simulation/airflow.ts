@@ -1,15 +1,9 @@
-import { convertToDegrees, normalizeDegrees } from '../../../core/geography/angles';
 import { DAY_MS, HOUR_MS } from '../../../core/time/durations';
+import { convertToWind, type Wind } from '../../../core/weather/wind';
 
 export interface Offset {
   eastKm: number;
   northKm: number;
-}
-
-export interface Wind {
-  speedKmh: number;
-  /** The direction that the wind comes from. */
-  directionDegrees: number;
 }
 
 // Each component is northerly at the Unix epoch and veers a full turn in periodMs. The annual one gives
@@ -36,10 +30,5 @@ export function getAirMassOffset(timeMs: number): Offset {
 export function getPrevailingWind(timeMs: number): Wind {
   const start = getAirMassOffset(timeMs - HOUR_MS / 2);
   const end = getAirMassOffset(timeMs + HOUR_MS / 2);
-  const upwindEastKm = start.eastKm - end.eastKm;
-  const upwindNorthKm = start.northKm - end.northKm;
-  return {
-    speedKmh: Math.hypot(upwindEastKm, upwindNorthKm),
-    directionDegrees: normalizeDegrees(convertToDegrees(Math.atan2(upwindEastKm, upwindNorthKm))),
-  };
+  return convertToWind({ eastKmh: start.eastKm - end.eastKm, northKmh: start.northKm - end.northKm });
 }

@@ -1,8 +1,8 @@
+import { calculateMean, createSequence, interpolateLinearly } from '../../../core/arithmetic';
 import type { Coordinate } from '../../../core/geography/coordinate';
 import { SINGAPORE_CENTER } from '../../../core/geography/singapore';
 import { MINUTE_MS } from '../../../core/time/durations';
 import { getAirMassOffset, type Offset } from './airflow';
-import { calculateMean, createSequence, interpolateValue } from './arithmetic';
 import { getConvection } from './convection';
 import { sampleNoise } from './noise';
 
@@ -34,7 +34,7 @@ const ISLAND_SAMPLES = createSequence(-21, 1.5, 29)
 function createPotentialField(timeMs: number, convection: number): (offset: Offset) => number {
   const airMass = getAirMassOffset(timeMs);
   // Storms build inland in the afternoon. At other times showers stay near the coasts.
-  const inlandBias = interpolateValue(-1.3, 0.6, convection);
+  const inlandBias = interpolateLinearly(-1.3, 0.6, convection);
 
   return (offset) => {
     const { eastKm, northKm } = offset;
@@ -58,12 +58,12 @@ export function createConvectiveRainField(timeMs: number): (coordinate: Coordina
   const getPotential = createPotentialField(timeMs, convection);
 
   // Thresholding at a quantile fixes the share of the island under rain, whatever the noise does.
-  const rainCoverage = interpolateValue(0.32, 0.46, convection);
+  const rainCoverage = interpolateLinearly(0.32, 0.46, convection);
   const rainPotentials = ISLAND_SAMPLES.map(getPotential)
     .sort((first, second) => second - first)
     .slice(0, Math.round(rainCoverage * ISLAND_SAMPLES.length));
   const threshold = Math.min(...rainPotentials);
-  const gain = interpolateValue(0.43, 0.5, convection) / (calculateMean(rainPotentials) - threshold);
+  const gain = interpolateLinearly(0.43, 0.5, convection) / (calculateMean(rainPotentials) - threshold);
 
   return ({ lat, lon }) => {
     const potential = getPotential({

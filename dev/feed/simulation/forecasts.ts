@@ -1,8 +1,8 @@
+import { calculateMean, createSequence } from '../../../core/arithmetic';
 import { SINGAPORE_CENTER } from '../../../core/geography/singapore';
 import { DAY_MS, floorToInterval, HOUR_MS } from '../../../core/time/durations';
 import { formatTimestamp, getSingaporeDate, getStartOfDayMs } from '../../../core/time/singaporeTime';
 import type { DailyForecast, HourlyForecast } from '../../../core/weather/schemas';
-import { calculateMean, createSequence } from './arithmetic';
 import { forecastRainRateMmPerHour, getOutlook } from './outlook';
 import type { RainModel } from './rainModel';
 import { simulateSurfaceWeather, type SurfaceWeather } from './surfaceWeather';

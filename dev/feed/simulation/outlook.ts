@@ -1,6 +1,6 @@
+import { calculateMean, roundToDecimals } from '../../../core/arithmetic';
 import type { Coordinate } from '../../../core/geography/coordinate';
 import { isNightTime } from '../../../core/weather/conditions';
-import { calculateMean, roundToTenth } from './arithmetic';
 import { convertToRainRateMmPerHour, type RainField, sampleNearbyLevels } from './rainModel';
 
 interface Outlook {
@@ -23,7 +23,7 @@ const RAIN_OUTLOOKS = [
 export function forecastRainRateMmPerHour(rainFields: RainField[], coordinate: Coordinate): number {
   const levels = rainFields.flatMap((rainField) => sampleNearbyLevels(rainField, coordinate));
   const rateMmPerHour = calculateMean(levels.map(convertToRainRateMmPerHour));
-  return rateMmPerHour < TRACE_RATE_MM_PER_HOUR ? 0 : roundToTenth(rateMmPerHour);
+  return rateMmPerHour < TRACE_RATE_MM_PER_HOUR ? 0 : roundToDecimals(rateMmPerHour, 1);
 }
 
 export function getOutlook(rainRateMmPerHour: number, cloudCover: number, timeMs: number): Outlook {

@@ -1,10 +1,10 @@
 import sharp from 'sharp';
+import { createSequence, interpolateLinearly } from '../../../core/arithmetic';
 import type { Bounds } from '../../../core/geography/coordinate';
 import { floorToInterval } from '../../../core/time/durations';
 import { RADAR_FRAME_INTERVAL_MS, RADAR_SLOT_COUNT } from '../../../core/weather/radarScale';
 import { FEED_RADAR_COLORS } from '../../../server/radar/feedColorScale';
 import type { SourceRadarFrame } from '../feedSources';
-import { createSequence, interpolateValue } from './arithmetic';
 import { RAIN_MODELS, type RainField, type RainMode } from './rainModel';
 
 const RADAR_BOUNDS: Bounds = [1.156, 103.565, 1.475, 104.13];
@@ -22,8 +22,8 @@ function renderRadarImage(rainField: RainField): Promise<Buffer> {
   for (let row = 0; row < height; row += 1) {
     for (let column = 0; column < width; column += 1) {
       const level = rainField({
-        lat: interpolateValue(north, south, (row + 0.5) / height),
-        lon: interpolateValue(west, east, (column + 0.5) / width),
+        lat: interpolateLinearly(north, south, (row + 0.5) / height),
+        lon: interpolateLinearly(west, east, (column + 0.5) / width),
       });
       pixels.writeUInt32BE(RGBA_BY_LEVEL[level] ?? TRANSPARENT_RGBA, (row * width + column) * channels);
     }

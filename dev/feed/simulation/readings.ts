@@ -1,7 +1,7 @@
+import { roundToDecimals } from '../../../core/arithmetic';
 import { floorToInterval, HOUR_MS, MINUTE_MS } from '../../../core/time/durations';
 import { formatTimestamp } from '../../../core/time/singaporeTime';
 import type { StationLayerKey, StationReading } from '../../../core/weather/schemas';
-import { roundToTenth } from './arithmetic';
 import type { RainModel } from './rainModel';
 import { STATIONS_BY_LAYER } from './stations';
 import { simulateSurfaceWeather, type SurfaceWeather } from './surfaceWeather';
@@ -11,7 +11,7 @@ const GAUGE_RESOLUTION_MM = 0.2;
 
 function measureRainfallMm(rainRateMmPerHour: number): number {
   const rainfallMm = (rainRateMmPerHour * READING_INTERVAL_MS) / HOUR_MS;
-  return roundToTenth(Math.round(rainfallMm / GAUGE_RESOLUTION_MM) * GAUGE_RESOLUTION_MM);
+  return roundToDecimals(Math.round(rainfallMm / GAUGE_RESOLUTION_MM) * GAUGE_RESOLUTION_MM, 1);
 }
 
 function measureLayer(

@@ -1,9 +1,8 @@
-import { clampValue } from '../../../core/clampValue';
+import { calculateMean, clampValue, interpolateLinearly, roundToDecimals } from '../../../core/arithmetic';
 import { normalizeDegrees } from '../../../core/geography/angles';
 import type { Coordinate } from '../../../core/geography/coordinate';
 import { HOUR_MS } from '../../../core/time/durations';
 import { getPrevailingWind } from './airflow';
-import { calculateMean, interpolateValue, roundToTenth } from './arithmetic';
 import { getConvection, getDiurnalFactor, getInstability } from './convection';
 import { sampleLocalNoise } from './noise';
 import { convertToRainRateMmPerHour, type RainField, sampleNearbyLevels } from './rainModel';
@@ -28,9 +27,9 @@ const MAX_VISIBILITY_KM = 9.999;
 
 function getDryTemperatureCelsius(timeMs: number): number {
   const instability = getInstability(timeMs);
-  const minimumCelsius = interpolateValue(27, 23.8, instability);
-  const maximumCelsius = interpolateValue(34, 31, instability);
-  return interpolateValue(minimumCelsius, maximumCelsius, getDiurnalFactor(timeMs, WARMEST_HOUR) ** 2);
+  const minimumCelsius = interpolateLinearly(27, 23.8, instability);
+  const maximumCelsius = interpolateLinearly(34, 31, instability);
+  return interpolateLinearly(minimumCelsius, maximumCelsius, getDiurnalFactor(timeMs, WARMEST_HOUR) ** 2);
 }
 
 export function simulateSurfaceWeather(
@@ -48,16 +47,17 @@ export function simulateSurfaceWeather(
   const getVariation = (periodHours: number): number =>
     sampleLocalNoise(coordinate, timeMs, periodHours * HOUR_MS);
   const temperatureCelsius =
-    interpolateValue(getDryTemperatureCelsius(timeMs), DOWNDRAFT_CELSIUS, downdraft) + 0.9 * getVariation(7);
+    interpolateLinearly(getDryTemperatureCelsius(timeMs), DOWNDRAFT_CELSIUS, downdraft) +
+    0.9 * getVariation(7);
   const dryHumidityPercent = 90 - 3.8 * (temperatureCelsius - DOWNDRAFT_CELSIUS) + 3 * getVariation(5);
 
   return {
-    temperatureCelsius: roundToTenth(temperatureCelsius),
-    humidityPercent: Math.round(interpolateValue(dryHumidityPercent, 97, downdraft)),
-    windSpeedKmh: roundToTenth(wind.speedKmh * (0.95 + 0.3 * getVariation(2) + 0.4 * downdraft)),
+    temperatureCelsius: roundToDecimals(temperatureCelsius, 1),
+    humidityPercent: Math.round(interpolateLinearly(dryHumidityPercent, 97, downdraft)),
+    windSpeedKmh: roundToDecimals(wind.speedKmh * (0.95 + 0.3 * getVariation(2) + 0.4 * downdraft), 1),
     windDirectionDegrees: normalizeDegrees(Math.round(wind.directionDegrees + 25 * getVariation(3))),
     rainRateMmPerHour,
-    visibilityKm: Math.min(MAX_VISIBILITY_KM, roundToTenth(11 / (1 + rainRateMmPerHour / 6))),
+    visibilityKm: Math.min(MAX_VISIBILITY_KM, roundToDecimals(11 / (1 + rainRateMmPerHour / 6), 1)),
     cloudCover: clampValue(
       0.65 * getInstability(timeMs) + 0.25 * getConvection(timeMs) + 0.2 * getVariation(6) + 3 * downdraft,
       0,

@@ -1,8 +1,8 @@
+import { interpolateLinearly } from '../../../core/arithmetic';
 import { SINGAPORE_CENTER } from '../../../core/geography/singapore';
 import { floorToInterval, HOUR_MS } from '../../../core/time/durations';
 import { formatTimestamp } from '../../../core/time/singaporeTime';
 import type { UvReading } from '../../../core/weather/schemas';
-import { interpolateValue } from './arithmetic';
 import { getDiurnalFactor } from './convection';
 import type { RainModel } from './rainModel';
 import { simulateSurfaceWeather } from './surfaceWeather';
@@ -14,7 +14,7 @@ const OVERCAST_NOON_UV_INDEX = 4;
 export function calculateUvIndex(cloudCover: number, timeMs: number): number {
   const sunAltitudeSine = Math.max(0, 2 * getDiurnalFactor(timeMs, SOLAR_NOON_HOUR) - 1);
   return Math.round(
-    interpolateValue(CLEAR_NOON_UV_INDEX, OVERCAST_NOON_UV_INDEX, cloudCover) * sunAltitudeSine ** 2,
+    interpolateLinearly(CLEAR_NOON_UV_INDEX, OVERCAST_NOON_UV_INDEX, cloudCover) * sunAltitudeSine ** 2,
   );
 }
 

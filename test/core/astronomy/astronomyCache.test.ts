@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { EMPTY_ASTRONOMY_CACHE, mergeAstronomyCache } from '../../../core/astronomy/astronomyCache';
 import { type AstronomyKind, getAstronomyPath } from '../../../core/astronomy/astronomyResource';
-import { listDates } from '../../../core/astronomy/calendar';
+import { listDates } from '../../../core/time/calendar';
 import { computeAstroDay } from '../../../server/astronomy/computeAstroDay';
 import { computeAstroEvents } from '../../../server/astronomy/computeAstroEvents';
 import { computeAstroMonth } from '../../../server/astronomy/computeAstroMonth';

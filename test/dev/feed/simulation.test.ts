@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
+import { calculateMean } from '../../../core/arithmetic';
 import { translateCoordinate } from '../../../core/geography/coordinate';
 import { MINUTE_MS } from '../../../core/time/durations';
 import { getNowcastCondition } from '../../../core/weather/conditions';
@@ -15,7 +16,6 @@ import {
   uvReadingSchema,
 } from '../../../core/weather/schemas';
 import { calculateMotionVector } from '../../../core/weather/wind';
-import { calculateMean } from '../../../dev/feed/simulation/arithmetic';
 import { createConvectiveRainField } from '../../../dev/feed/simulation/convectiveRain';
 import { NOWCAST_AREAS } from '../../../dev/feed/simulation/nowcastAreas';
 import { createSimulatedSources } from '../../../dev/feed/simulation/simulatedSources';

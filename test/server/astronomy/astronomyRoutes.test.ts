@@ -4,7 +4,7 @@ import { astroDaySchema } from '../../../core/astronomy/astroDay';
 import { astroEventsSchema } from '../../../core/astronomy/astroEvents';
 import { astroMonthSchema } from '../../../core/astronomy/astroMonth';
 import { astroYearSchema } from '../../../core/astronomy/astroYear';
-import { listDates } from '../../../core/astronomy/calendar';
+import { listDates } from '../../../core/time/calendar';
 import { astronomyRoutes } from '../../../server/astronomy/astronomyRoutes';
 
 function createServer(getNowMs = () => Date.parse('2027-01-18T16:40:00+08:00')) {

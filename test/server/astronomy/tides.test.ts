@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
-import { listDates } from '../../../core/astronomy/calendar';
 import { TIDE_ATTRIBUTION } from '../../../core/astronomy/credits';
+import { listDates } from '../../../core/time/calendar';
 import { MINUTE_MS } from '../../../core/time/durations';
 import { computeAstroDay } from '../../../server/astronomy/computeAstroDay';
 import { getDateInterval } from '../../../server/astronomy/interval';

@@ -1,10 +1,10 @@
-import { area, line } from 'd3-shape';
 import { type ReactElement, useId } from 'react';
 import Svg, { ClipPath, Defs, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
 import type { AstroDay } from '../../../core/astronomy/astroDay';
 import { LIGHT_PHASE_COLORS } from '../../../theme/astronomyColors';
 import type { PlotProps } from './chartDefinition';
+import { createAreaPath, createLinePath } from './chartPaths';
 
 const HORIZON_THICKNESS = 4;
 
@@ -30,7 +30,7 @@ export function AltitudePlot({ day, geometry, color }: PlotProps & { color: stri
   const id = useId();
   const { width, height, points, getX, getY } = geometry;
   const horizonY = getY(0);
-  const curvePath = line()(points) ?? '';
+  const curvePath = createLinePath(points);
   return (
     <Svg width={width} height={height}>
       <Defs>
@@ -56,14 +56,7 @@ export function AltitudePlot({ day, geometry, color }: PlotProps & { color: stri
         strokeLinecap="round"
       />
       <G clipPath={`url(#${id}sky)`}>
-        <Path
-          d={
-            area()
-              .y0(horizonY)
-              .y1(([, y]) => y)(points) ?? ''
-          }
-          fill={`url(#${id}fill)`}
-        />
+        <Path d={createAreaPath(points, horizonY)} fill={`url(#${id}fill)`} />
         <Path d={curvePath} fill="none" stroke={color} strokeWidth={2.5} />
       </G>
       <Rect

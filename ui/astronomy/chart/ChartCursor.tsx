@@ -2,7 +2,7 @@ import { CaretLeftIcon } from 'phosphor-react-native/src/icons/CaretLeft';
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import type { ReactElement, ReactNode } from 'react';
 import { styled } from 'styled-components/native';
-import { clampValue } from '../../../core/clampValue';
+import { clampValue } from '../../../core/arithmetic';
 import { RADII, SPACING } from '../../../theme/metrics';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';

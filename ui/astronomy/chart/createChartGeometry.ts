@@ -1,5 +1,5 @@
 import type { AstroDay } from '../../../core/astronomy/astroDay';
-import { listTimesOfDate } from '../../../core/astronomy/calendar';
+import { listTimesOfDate } from '../../../core/time/calendar';
 import { DAY_MS, MINUTE_MS } from '../../../core/time/durations';
 import { getStartOfDayMs } from '../../../core/time/singaporeTime';
 import type { ChartDefinition, ChartGeometry, ChartPoint } from './chartDefinition';

@@ -1,4 +1,4 @@
-import { clampValue } from '../../../core/clampValue';
+import { clampValue } from '../../../core/arithmetic';
 import { DAY_MS, floorToInterval, MINUTE_MS } from '../../../core/time/durations';
 import { getStartOfDayMs } from '../../../core/time/singaporeTime';
 

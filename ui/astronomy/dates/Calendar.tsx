@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
-import { getMonth, getYear } from '../../../core/astronomy/calendar';
+import { getMonth, getYear } from '../../../core/time/calendar';
 import { Column } from '../../components/Flex';
 import { useSelectedDate } from '../useSelectedDate';
 import { CalendarHeader } from './CalendarHeader';

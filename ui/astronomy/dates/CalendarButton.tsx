@@ -1,11 +1,11 @@
 import { CalendarBlankIcon } from 'phosphor-react-native/src/icons/CalendarBlank';
 import { type ReactElement, useState } from 'react';
+import { formatDate } from '../../../core/time/singaporeTime';
 import { Button } from '../../components/Button';
 import { Column } from '../../components/Flex';
 import { Icon } from '../../components/Icon';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
-import { formatDate } from '../astronomyTexts';
 import { useSelectedDate } from '../useSelectedDate';
 import { Calendar } from './Calendar';
 import { Tile } from './DateTile';

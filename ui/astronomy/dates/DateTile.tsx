@@ -1,11 +1,11 @@
 import { memo, type ReactElement } from 'react';
 import { styled } from 'styled-components/native';
 import type { AstroDaySummary } from '../../../core/astronomy/astroDay';
+import { formatDate } from '../../../core/time/singaporeTime';
 import { RADII, SPACING } from '../../../theme/metrics';
 import { GradientFill } from '../../components/GradientFill';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { formatDate } from '../astronomyTexts';
 import { MoonPhaseIcon } from '../moon/MoonPhaseIcon';
 import { describeDate } from './describeDate';
 

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { styled } from 'styled-components/native';
-import { DAYS_PER_WEEK, getWeekdayIndex, listDatesOfMonth } from '../../../core/astronomy/calendar';
+import { DAYS_PER_WEEK, getWeekdayIndex, listDatesOfMonth } from '../../../core/time/calendar';
+import { formatDate } from '../../../core/time/singaporeTime';
 import { RADII, SPACING } from '../../../theme/metrics';
 import { Column, Row } from '../../components/Flex';
 import { GradientFill } from '../../components/GradientFill';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { formatDate } from '../astronomyTexts';
 import { CellText } from '../CellText';
 import { MoonPhaseIcon } from '../moon/MoonPhaseIcon';
 import { useAstronomy } from '../useAstronomy';

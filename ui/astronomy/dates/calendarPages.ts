@@ -1,6 +1,6 @@
-import { addMonths, getYear, isMonthSupported } from '../../../core/astronomy/calendar';
-import { ASTRONOMY_DATE_RANGE } from '../../../core/astronomy/dateRange';
-import { formatDate } from '../astronomyTexts';
+import { ASTRONOMY_DATE_RANGE, isMonthSupported } from '../../../core/astronomy/dateRange';
+import { addMonths, getYear } from '../../../core/time/calendar';
+import { formatDate } from '../../../core/time/singaporeTime';
 
 const MONTHS_PER_YEAR = 12;
 const YEARS_PER_PAGE = 12;

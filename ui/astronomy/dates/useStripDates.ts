@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { listDates } from '../../../core/astronomy/calendar';
 import { ASTRONOMY_DATE_RANGE, isDateInRange } from '../../../core/astronomy/dateRange';
+import { listDates } from '../../../core/time/calendar';
 import { addDays } from '../../../core/time/singaporeTime';
 
 const STRIP_DAY_COUNT = 21;

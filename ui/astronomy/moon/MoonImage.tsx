@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { Image, StyleSheet, View, type ViewStyle } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import nearSideImage from '../../../assets/moon/near-side.png';
+import { interpolateLinearly, roundToDecimals } from '../../../core/arithmetic';
 import type { MoonAppearance } from '../../../core/astronomy/moonAppearance';
 import { SKY_COLORS } from '../../../theme/astronomyColors';
 import { createShadowPath, MOON_VIEW_BOX } from './moonShadow';
@@ -25,7 +26,7 @@ const IMAGE_SCALE = 0.994;
 const GLOW_SCALE = 0.97;
 
 const Shadow = memo(function Shadow({ illumination }: { illumination: number }): ReactElement {
-  const earthshine = NEW_MOON_EARTHSHINE + (FULL_MOON_EARTHSHINE - NEW_MOON_EARTHSHINE) * illumination;
+  const earthshine = interpolateLinearly(NEW_MOON_EARTHSHINE, FULL_MOON_EARTHSHINE, illumination);
   return (
     <View style={{ flex: 1, opacity: 1 - earthshine }}>
       <Svg width="100%" height="100%" viewBox={MOON_VIEW_BOX}>
@@ -50,7 +51,7 @@ function createTransform(angleDegrees: number, scale = 1): Pick<ViewStyle, 'tran
 export function MoonImage({ appearance, size }: { appearance: MoonAppearance; size: number }): ReactElement {
   const { brightLimbAngleDegrees, northPoleAngleDegrees } = appearance;
   // Whole percentages let a drag rotate the shadow without drawing it again at each step.
-  const illumination = Math.round(appearance.illumination * 100) / 100;
+  const illumination = roundToDecimals(appearance.illumination, 2);
   const glowStyle = {
     borderRadius: size / 2,
     opacity: Math.sqrt(illumination),

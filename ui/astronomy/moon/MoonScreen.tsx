@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { getMonth } from '../../../core/astronomy/calendar';
+import { getMonth } from '../../../core/time/calendar';
 import { Card } from '../../components/Card';
 import { Calendar } from '../dates/Calendar';
 import { type DetailCardsProps, DetailScreen } from '../DetailScreen';

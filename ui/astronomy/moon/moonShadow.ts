@@ -1,4 +1,4 @@
-import { clampValue } from '../../../core/clampValue';
+import { clampValue } from '../../../core/arithmetic';
 import { convertToDegrees, convertToRadians } from '../../../core/geography/angles';
 
 export const MOON_RADIUS = 50;

@@ -1,6 +1,6 @@
 import type { AstroDay } from '../../../core/astronomy/astroDay';
-import { formatEventTime } from '../../../core/astronomy/eventTime';
-import { formatDateLabel, getEventDate } from '../astronomyTexts';
+import { formatEventTime, getEventDate } from '../../../core/astronomy/eventTime';
+import { formatDateLabel } from '../astronomyTexts';
 
 /** Returns "77% illuminated". */
 export function formatIllumination(illumination: number): string {

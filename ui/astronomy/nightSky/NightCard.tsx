@@ -1,12 +1,13 @@
 import { PlanetIcon } from 'phosphor-react-native/src/icons/Planet';
 import type { ReactElement } from 'react';
 import type { AstroDay } from '../../../core/astronomy/astroDay';
-import { formatEventTime } from '../../../core/astronomy/eventTime';
+import { formatEventTime, getEventDate } from '../../../core/astronomy/eventTime';
 import { listVisiblePlanets } from '../../../core/astronomy/planet';
+import { formatDate } from '../../../core/time/singaporeTime';
 import { FeatureCard } from '../../components/Card';
 import { CardHeader } from '../../components/CardHeader';
 import { Stat, StatRow } from '../../components/StatRow';
-import { formatDate, formatDateLabel, getEventDate } from '../astronomyTexts';
+import { formatDateLabel } from '../astronomyTexts';
 import { CardSummary } from '../CardSummary';
 import { useSelectedDate } from '../useSelectedDate';
 import { NightTimeline } from './NightTimeline';

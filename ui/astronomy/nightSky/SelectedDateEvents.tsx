@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
+import { getEventDate } from '../../../core/astronomy/eventTime';
 import { FeatureCard } from '../../components/Card';
-import { getEventDate } from '../astronomyTexts';
 import { useSelectedDate } from '../useSelectedDate';
 import { useUpcomingEvents } from '../useUpcomingEvents';
 import { SkyEventRow } from './SkyEventRow';

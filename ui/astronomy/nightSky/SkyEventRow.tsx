@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { styled } from 'styled-components/native';
+import { getEventDate } from '../../../core/astronomy/eventTime';
 import type { SkyEvent } from '../../../core/astronomy/skyEvent';
 import { SPACING } from '../../../theme/metrics';
 import { Column, Row } from '../../components/Flex';
 import { Text } from '../../components/Text';
-import { formatDateLabel, getEventDate } from '../astronomyTexts';
+import { formatDateLabel } from '../astronomyTexts';
 import { SkyEventIcon } from './SkyEventIcon';
 import { describeSkyEvent } from './skyEventTexts';
 

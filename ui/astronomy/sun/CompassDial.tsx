@@ -1,14 +1,15 @@
-import { line } from 'd3-shape';
 import type { ReactElement } from 'react';
 import Svg, { Circle, G, Line, Path, Text as SvgText } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
+import { createSequence } from '../../../core/arithmetic';
 import type { AstroDay } from '../../../core/astronomy/astroDay';
-import { listTimesOfDate } from '../../../core/astronomy/calendar';
 import { getSunPosition } from '../../../core/astronomy/skyPosition';
 import { formatCompassPoint } from '../../../core/geography/angles';
+import { listTimesOfDate } from '../../../core/time/calendar';
 import { MINUTE_MS } from '../../../core/time/durations';
 import { SKY_COLORS } from '../../../theme/astronomyColors';
 import { FONT_FAMILIES, TEXT_VARIANTS } from '../../../theme/typography';
+import { createLinePath } from '../chart/chartPaths';
 import { COMPASS_SIZE, getDialPoint, HORIZON_RADIUS, projectOntoDial } from './compassGeometry';
 
 const VIEW_BOX = `${-COMPASS_SIZE / 2} ${-COMPASS_SIZE / 2} ${COMPASS_SIZE} ${COMPASS_SIZE}`;
@@ -18,13 +19,15 @@ const CARDINAL_BEARINGS_DEGREES = [0, 90, 180, 270];
 const SAMPLE_INTERVAL_MS = 10 * MINUTE_MS;
 
 /** A tick every 10°, and a longer one every 30°. */
-const TICKS_PATH = Array.from({ length: 36 }, (_, index) => {
-  const length = index % 3 === 0 ? 8 : 4;
-  return line()([
-    getDialPoint(index * 10, HORIZON_RADIUS),
-    getDialPoint(index * 10, HORIZON_RADIUS - length),
-  ]);
-}).join('');
+const TICKS_PATH = createSequence(0, 10, 36)
+  .map((bearingDegrees) => {
+    const length = bearingDegrees % 30 === 0 ? 8 : 4;
+    return createLinePath([
+      getDialPoint(bearingDegrees, HORIZON_RADIUS),
+      getDialPoint(bearingDegrees, HORIZON_RADIUS - length),
+    ]);
+  })
+  .join('');
 
 function BearingLine({ bearingDegrees, color }: { bearingDegrees: number; color: string }): ReactElement {
   const [x, y] = getDialPoint(bearingDegrees, HORIZON_RADIUS);
@@ -65,7 +68,7 @@ export function CompassDial({ day }: { day: AstroDay }): ReactElement {
           </SvgText>
         );
       })}
-      <Path d={line()(pathPoints) ?? ''} fill="none" stroke={SKY_COLORS.sunDisc} strokeWidth={2.5} />
+      <Path d={createLinePath(pathPoints)} fill="none" stroke={SKY_COLORS.sunDisc} strokeWidth={2.5} />
       <BearingLine bearingDegrees={day.sunriseAzimuthDegrees} color={SKY_COLORS.sunrise} />
       <BearingLine bearingDegrees={day.sunsetAzimuthDegrees} color={SKY_COLORS.sunset} />
       <Circle r={3} fill={colors.textHeading} />

@@ -1,9 +1,9 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { clampValue } from '../../../core/arithmetic';
 import type { AstroDay } from '../../../core/astronomy/astroDay';
 import { getSunPosition } from '../../../core/astronomy/skyPosition';
-import { clampValue } from '../../../core/clampValue';
 import { SKY_TINTS } from '../../../theme/astronomyColors';
 import { useTimeCursor } from '../TimeCursor';
 

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import type { VeryLowTide } from '../../../core/astronomy/astroEvents';
-import { formatEventTime } from '../../../core/astronomy/eventTime';
+import { formatEventTime, getEventDate } from '../../../core/astronomy/eventTime';
 import { formatTideHeight, type Tide } from '../../../core/astronomy/tide';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
@@ -9,7 +9,7 @@ import { CardHeader } from '../../components/CardHeader';
 import { DividedList, Divider } from '../../components/Divider';
 import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
-import { formatDateLabel, getEventDate } from '../astronomyTexts';
+import { formatDateLabel } from '../astronomyTexts';
 import { CardNote } from '../CardNote';
 import type { DateLinkProps } from '../DetailScreen';
 import { EventLink } from '../EventLink';

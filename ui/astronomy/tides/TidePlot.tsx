@@ -1,14 +1,14 @@
-import { area, line } from 'd3-shape';
 import { type ReactElement, useId } from 'react';
 import Svg, { Circle, Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 import { styled, useTheme } from 'styled-components/native';
+import { clampValue } from '../../../core/arithmetic';
 import { formatEventTime } from '../../../core/astronomy/eventTime';
 import { formatTideHeight, type Tide } from '../../../core/astronomy/tide';
-import { clampValue } from '../../../core/clampValue';
 import { TIDE_COLORS } from '../../../theme/astronomyColors';
 import { RADII, SPACING } from '../../../theme/metrics';
 import { Text } from '../../components/Text';
 import type { ChartGeometry, PlotProps } from '../chart/chartDefinition';
+import { createAreaPath, createLinePath } from '../chart/chartPaths';
 
 const LABEL_WIDTH = 48;
 
@@ -58,17 +58,10 @@ export function TidePlot({ day, geometry }: PlotProps): ReactElement {
               <Stop offset={1} stopColor={tideColors.water} stopOpacity={0.06} />
             </LinearGradient>
           </Defs>
-          <Path
-            d={
-              area()
-                .y0(height)
-                .y1(([, y]) => y)(points) ?? ''
-            }
-            fill={`url(#${gradientId})`}
-          />
+          <Path d={createAreaPath(points, height)} fill={`url(#${gradientId})`} />
           <Rect width={getX(Date.parse(day.sunrise))} height={height} fill={tideColors.night} />
           <Rect x={sunsetX} width={width - sunsetX} height={height} fill={tideColors.night} />
-          <Path d={line()(points) ?? ''} fill="none" stroke={tideColors.curve} strokeWidth={2.5} />
+          <Path d={createLinePath(points)} fill="none" stroke={tideColors.curve} strokeWidth={2.5} />
           {day.tides.map((tide) => (
             <Circle
               key={tide.time}

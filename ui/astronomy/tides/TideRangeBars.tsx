@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { styled, useTheme } from 'styled-components/native';
 import type { AstroDaySummary } from '../../../core/astronomy/astroDay';
 import { findTideExtremes, type Tide } from '../../../core/astronomy/tide';
+import { formatDate } from '../../../core/time/singaporeTime';
 import { TIDE_CYCLE_COLORS } from '../../../theme/astronomyColors';
 import { RADII } from '../../../theme/metrics';
 import { Column, Row } from '../../components/Flex';
 import { Text } from '../../components/Text';
-import { formatDate } from '../astronomyTexts';
 import { LegendDot } from '../LegendDot';
 
 const BAR_COUNT = 15;

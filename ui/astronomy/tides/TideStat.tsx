@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { formatEventTime } from '../../../core/astronomy/eventTime';
+import { formatEventTime, getEventDate } from '../../../core/astronomy/eventTime';
 import { formatTideHeight, type Tide } from '../../../core/astronomy/tide';
+import { formatDate } from '../../../core/time/singaporeTime';
 import { StatCell } from '../../components/StatRow';
-import { formatDate, getEventDate } from '../astronomyTexts';
 import { CellText } from '../CellText';
 import { TIDE_TYPE_LABELS } from './tideTexts';
 

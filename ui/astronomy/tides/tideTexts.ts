@@ -1,9 +1,9 @@
 import type { AstroDay } from '../../../core/astronomy/astroDay';
-import { getYear } from '../../../core/astronomy/calendar';
 import { TIDE_DATE_RANGE } from '../../../core/astronomy/dateRange';
 import { formatEventTime, getMinutesUntil } from '../../../core/astronomy/eventTime';
 import { findTideExtremes, formatTideHeight, type Tide, type TideCycle } from '../../../core/astronomy/tide';
 import { getTideLevel } from '../../../core/astronomy/tideLevel';
+import { getYear } from '../../../core/time/calendar';
 import { formatDateLabel, formatDuration, type Summary } from '../astronomyTexts';
 
 export const TIDE_TYPE_LABELS: Record<Tide['type'], string> = { high: 'High', low: 'Low' };

@@ -17,7 +17,7 @@ export function DailyTab(): ReactElement {
       source={source}
       hasData={days.length > 0}
       subject="the 7-day forecast"
-      skeleton={Array.from({ length: FORECAST_DAY_COUNT }, (_value, index) => (
+      skeleton={Array.from({ length: FORECAST_DAY_COUNT }, (_, index) => (
         <DayCardSkeleton key={index} />
       ))}
     >

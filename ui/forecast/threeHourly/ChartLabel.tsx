@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text as SvgText } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
-import { clampValue } from '../../../core/clampValue';
+import { clampValue } from '../../../core/arithmetic';
 import type { ColorToken } from '../../../theme/colors';
 import { FONT_FAMILIES, type FontWeight, TEXT_VARIANTS } from '../../../theme/typography';
 

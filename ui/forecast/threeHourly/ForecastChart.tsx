@@ -6,7 +6,7 @@ import type { ForecastPeriod } from '../../../core/forecast/forecastPeriods';
 import { describeChart } from '../../../core/forecast/periodTexts';
 import { SPACING } from '../../../theme/metrics';
 import { useLayout } from '../../hooks/useLayout';
-import { BASELINE_Y, CHART_HEIGHT, createChartPoints } from './chartGeometry';
+import { BASELINE_Y, CHART_HEIGHT, createPeriodPoints } from './chartGeometry';
 import { ChartLabel } from './ChartLabel';
 import { createChartTicks } from './chartTicks';
 import { RainBars } from './RainBars';
@@ -14,7 +14,7 @@ import { TemperatureCurve } from './TemperatureCurve';
 
 function ChartCanvas({ periods, width }: { periods: ForecastPeriod[]; width: number }): ReactElement {
   const { colors } = useTheme();
-  const points = createChartPoints(periods, width);
+  const points = createPeriodPoints(periods, width);
   return (
     <Svg width={width} height={CHART_HEIGHT}>
       {createChartTicks(periods, width).map(({ x, label, isMidnight }) => (

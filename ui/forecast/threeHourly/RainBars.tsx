@@ -2,18 +2,18 @@ import { Fragment, type ReactElement } from 'react';
 import { Rect } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
 import { SPACING } from '../../../theme/metrics';
-import { BASELINE_Y, type ChartPoint } from './chartGeometry';
+import { BASELINE_Y, type PeriodPoint } from './chartGeometry';
 import { ChartLabel } from './ChartLabel';
 
 const BAR_WIDTH_RATIO = 0.66;
 const BAR_RADIUS = 3;
 const DRY_MARK_HEIGHT = 2;
 
-export function RainBars({ points, width }: { points: ChartPoint[]; width: number }): ReactElement {
+export function RainBars({ points, width }: { points: PeriodPoint[]; width: number }): ReactElement {
   const { artworkOpacity, colors } = useTheme();
   const barWidth = (width / points.length) * BAR_WIDTH_RATIO;
 
-  function renderBar({ x, barHeight, rainLabel }: ChartPoint): ReactElement | null {
+  function renderBar({ x, barHeight, rainLabel }: PeriodPoint): ReactElement | null {
     if (barHeight === undefined) {
       return null;
     }

@@ -3,12 +3,12 @@ import { Fragment, type ReactElement } from 'react';
 import { Circle, Defs, G, LinearGradient, Path, Stop } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
 import { TEMPERATURE_CURVE_COLORS } from '../../../theme/forecastColors';
-import { BASELINE_Y, type ChartPoint } from './chartGeometry';
+import { BASELINE_Y, type PeriodPoint } from './chartGeometry';
 import { ChartLabel } from './ChartLabel';
 
 const GRADIENT_ID = 'forecastTemperatureFill';
 
-const createAreaPath = area<ChartPoint>()
+const createAreaPath = area<PeriodPoint>()
   .x(({ x }) => x)
   .y0(BASELINE_Y)
   .y1(({ temperatureY }) => temperatureY ?? BASELINE_Y)
@@ -17,7 +17,7 @@ const createAreaPath = area<ChartPoint>()
 const createLinePath = createAreaPath.lineY1();
 
 /** The curve breaks at a period without weather. */
-export function TemperatureCurve({ points, width }: { points: ChartPoint[]; width: number }): ReactElement {
+export function TemperatureCurve({ points, width }: { points: PeriodPoint[]; width: number }): ReactElement {
   const { artworkOpacity, colors, scheme } = useTheme();
   const { stroke, fill } = TEMPERATURE_CURVE_COLORS[scheme];
   return (

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { hasAnyWeather, listForecastPeriods, NEXT_48_HOURS } from '../../../core/forecast/forecastPeriods';
-import { formatSingaporeTime, getSingaporeDate, getStartOfDayMs } from '../../../core/time/singaporeTime';
+import { formatDate, getSingaporeDate } from '../../../core/time/singaporeTime';
 import { Section } from '../../components/Section';
 import { Skeleton } from '../../components/Skeleton';
 import { useNowMs } from '../../hooks/useNowMs';
@@ -20,7 +20,7 @@ function ThreeHourlySkeleton(): ReactElement {
         <Skeleton height={CHART_HEIGHT} />
       </ChartCard>
       <Section title="Today">
-        {Array.from({ length: SKELETON_ROW_COUNT }, (_value, index) => (
+        {Array.from({ length: SKELETON_ROW_COUNT }, (_, index) => (
           <PeriodRowSkeleton key={index} />
         ))}
       </Section>
@@ -29,9 +29,7 @@ function ThreeHourlySkeleton(): ReactElement {
 }
 
 function formatDateTitle(date: string, nowMs: number): string {
-  return date === getSingaporeDate(nowMs)
-    ? 'Today'
-    : formatSingaporeTime(getStartOfDayMs(date), 'dddd D MMM');
+  return date === getSingaporeDate(nowMs) ? 'Today' : formatDate(date, 'dddd D MMM');
 }
 
 export function ThreeHourlyTab(): ReactElement {

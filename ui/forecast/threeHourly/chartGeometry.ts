@@ -23,7 +23,7 @@ const MIN_TEMPERATURE_SPAN_CELSIUS = 4;
 const MIN_RAIN_SPAN_MM = 5;
 
 /** The centre of a period. A period without weather has only `x`. */
-export interface ChartPoint {
+export interface PeriodPoint {
   x: number;
   temperatureY?: number;
   temperatureLabel?: { text: string; baselineY: number };
@@ -32,7 +32,7 @@ export interface ChartPoint {
   rainLabel?: string;
 }
 
-export function createChartPoints(periods: readonly ForecastPeriod[], width: number): ChartPoint[] {
+export function createPeriodPoints(periods: readonly ForecastPeriod[], width: number): PeriodPoint[] {
   const temperatures = listTemperatures(periods);
   const minimumCelsius = Math.min(...temperatures);
   const maximumCelsius = Math.max(...temperatures);

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { listDates, listDatesOfMonth, listMonthsOfDates } from '../../../core/astronomy/calendar';
+import { listDates, listDatesOfMonth } from '../../../core/time/calendar';
 
 test('lists consecutive dates across the end of a year', () => {
   expect(listDates('2027-12-31', 2)).toEqual(['2027-12-31', '2028-01-01']);
@@ -11,12 +11,4 @@ test.each([
   ['2100-02', 28],
 ])('%s has %i dates', (month, expectedCount) => {
   expect(listDatesOfMonth(month)).toHaveLength(expectedCount);
-});
-
-test('lists each month that a week overlaps once', () => {
-  expect(listMonthsOfDates('2027-01-26', 7)).toEqual(['2027-01', '2027-02']);
-});
-
-test('omits a month after the supported range', () => {
-  expect(listMonthsOfDates('2100-12-30', 7)).toEqual(['2100-12']);
 });

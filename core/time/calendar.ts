@@ -1,6 +1,6 @@
-import { DAY_MS } from '../time/durations';
-import { addDays, getStartOfDayMs } from '../time/singaporeTime';
-import { ASTRONOMY_DATE_RANGE, isDateInRange } from './dateRange';
+import { createSequence } from '../arithmetic';
+import { DAY_MS } from './durations';
+import { addDays, getStartOfDayMs } from './singaporeTime';
 
 export const DAYS_PER_WEEK = 7;
 
@@ -21,20 +21,6 @@ export function listDatesOfMonth(month: string): string[] {
   return listDates(`${month}-01`, 31).filter((date) => getMonth(date) === month);
 }
 
-export function isMonthSupported(month: string): boolean {
-  return isDateInRange(`${month}-01`, ASTRONOMY_DATE_RANGE);
-}
-
-/** Returns the months within ASTRONOMY_DATE_RANGE that contain the `dayCount` dates from `firstDate`. */
-export function listMonthsOfDates(firstDate: string, dayCount: number): string[] {
-  const lastMonth = getMonth(addDays(firstDate, dayCount - 1));
-  const months: string[] = [];
-  for (let month = getMonth(firstDate); month <= lastMonth; month = addMonths(month, 1)) {
-    months.push(month);
-  }
-  return months.filter(isMonthSupported);
-}
-
 export function addMonths(month: string, monthCount: number): string {
   const firstDay = new Date(`${month}-01T00:00:00Z`);
   firstDay.setUTCMonth(firstDay.getUTCMonth() + monthCount);
@@ -53,6 +39,5 @@ export function getWeekdayIndex(date: string): number {
 
 /** Returns the times from 00:00 to 24:00 on `date`, inclusive, `intervalMs` apart. */
 export function listTimesOfDate(date: string, intervalMs: number): number[] {
-  const startMs = getStartOfDayMs(date);
-  return Array.from({ length: DAY_MS / intervalMs + 1 }, (_, index) => startMs + index * intervalMs);
+  return createSequence(getStartOfDayMs(date), intervalMs, DAY_MS / intervalMs + 1);
 }

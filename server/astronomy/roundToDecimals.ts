@@ -1,3 +1,0 @@
-export function roundToDecimals(value: number, decimalCount: number): number {
-  return Number(value.toFixed(decimalCount));
-}
