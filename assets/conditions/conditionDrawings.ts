@@ -18,7 +18,7 @@ export const CONDITION_ICON_NAMES = [
   'heavyRain',
   'thunderstorm',
 ] as const;
-type IconName = (typeof CONDITION_ICON_NAMES)[number];
+export type IconName = (typeof CONDITION_ICON_NAMES)[number];
 
 interface ShadedColor {
   base: string;
@@ -60,7 +60,7 @@ const PALETTES: Record<'light' | 'dark', Palette> = {
 };
 
 /** Moves a drawing that is centred on the origin to (`x`, `y`). */
-function positionDrawing(drawing: string, x: number, y: number, scale: number = 1): string {
+function positionDrawing(drawing: string, x: number, y: number, scale = 1): string {
   return `<g transform="translate(${x} ${y}) scale(${scale})">${drawing}</g>`;
 }
 
@@ -68,7 +68,7 @@ function fillPath(pathData: string, color: string): string {
   return `<path d="${pathData}" fill="${color}"/>`;
 }
 
-function strokePath(pathData: string, color: string, width: number = 4): string {
+function strokePath(pathData: string, color: string, width = 4): string {
   return `<path d="${pathData}" fill="none" stroke="${color}" stroke-width="${width}" stroke-linecap="round" stroke-linejoin="round"/>`;
 }
 
@@ -185,11 +185,7 @@ const DRAWINGS: Record<IconName, (palette: Palette) => string[]> = {
 };
 
 /** `colorScheme` is that of the surface behind the icon. */
-export function createConditionSvg(
-  iconName: IconName,
-  colorScheme: 'light' | 'dark',
-  opacity: number = 1,
-): string {
+export function createConditionSvg(iconName: IconName, colorScheme: 'light' | 'dark', opacity = 1): string {
   const elements = DRAWINGS[iconName](PALETTES[colorScheme]);
   return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 64 64"><g opacity="${opacity}">${elements.join('')}</g></svg>`;
 }

@@ -1,4 +1,4 @@
-import type { CONDITION_ICON_NAMES } from '../conditions/conditionDrawings';
+import type { IconName } from '../conditions/conditionDrawings';
 import bookmarkPinDark from './dark/bookmark-pin.png';
 import cloudyDark from './dark/cloudy.png';
 import fairNightDark from './dark/fair-night.png';
@@ -45,7 +45,7 @@ import windArrowLight from './light/wind-arrow.png';
 import windyLight from './light/windy.png';
 
 export type MapImageName =
-  | (typeof CONDITION_ICON_NAMES)[number]
+  | IconName
   | 'stationBubble'
   | 'windArrow'
   | 'bookmarkPin'

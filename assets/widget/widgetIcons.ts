@@ -1,4 +1,4 @@
-import type { CONDITION_ICON_NAMES } from '../conditions/conditionDrawings';
+import type { IconName } from '../conditions/conditionDrawings';
 import cloudyDark from './dark/cloudy.png';
 import fairNightDark from './dark/fair-night.png';
 import fairDark from './dark/fair.png';
@@ -31,8 +31,6 @@ import showersLight from './light/showers.png';
 import thunderstormLight from './light/thunderstorm.png';
 import unknownLight from './light/unknown.png';
 import windyLight from './light/windy.png';
-
-type IconName = (typeof CONDITION_ICON_NAMES)[number];
 
 /** For the iOS widget, which cannot draw SVG. `npm run generate:icons` writes the image files. */
 export const WIDGET_ICONS: Record<IconName, { light: number; dark: number }> = {

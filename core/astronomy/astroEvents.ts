@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { dateSchema } from '../time/schemas';
 import { isUpcoming } from './eventTime';
 import { principalPhaseSchema } from './moonPhase';
-import { type SkyEvent, skyEventSchema } from './skyEvent';
+import { isEclipse, type SkyEvent, skyEventSchema } from './skyEvent';
 import { tideSchema } from './tide';
 
 const UPCOMING_PHASE_COUNT = 4;
@@ -25,7 +25,7 @@ export type AstroEvents = z.infer<typeof astroEventsSchema>;
 export type UpcomingEvents = Omit<AstroEvents, 'date'>;
 
 function getEndTimestamp(event: SkyEvent): string {
-  return 'visiblePeriod' in event ? event.visiblePeriod.end : event.time;
+  return isEclipse(event) ? event.visiblePeriod.end : event.time;
 }
 
 /** Returns the events that are not over at `timeMs`, which can be on `events.date` or the 7 dates after it. */

@@ -27,3 +27,7 @@ export type SeasonalEvent = z.infer<typeof seasonalEventSchema>;
 
 export const skyEventSchema = z.discriminatedUnion('type', [eclipseSchema, seasonalEventSchema]);
 export type SkyEvent = z.infer<typeof skyEventSchema>;
+
+export function isEclipse(event: SkyEvent): event is Eclipse {
+  return event.type === 'solarEclipse' || event.type === 'lunarEclipse';
+}

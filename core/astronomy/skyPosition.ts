@@ -5,16 +5,19 @@ import { getGreatCircleArc, type SphericalPoint } from './greatCircle';
 import { interpolateDegrees, interpolateValue } from './interpolation';
 
 /** The altitude of the disc's centre at rise and set: 34' of refraction plus a radius of 16'. */
-export const HORIZON_ALTITUDE_DEGREES = -50 / 60;
+const HORIZON_ALTITUDE_DEGREES = -50 / 60;
 
 /** The zenith, in the coordinates of getEquatorialPoint. */
 export const ZENITH: SphericalPoint = { lat: SINGAPORE_CENTER.lat, lon: 0 };
 
-export interface SkyPosition {
+export interface HorizontalPosition {
   /** Of the disc's centre, without refraction. */
   altitudeDegrees: number;
   /** Clockwise from north. */
   azimuthDegrees: number;
+}
+
+interface SkyPosition extends HorizontalPosition {
   /** True between rise and set. */
   isAboveHorizon: boolean;
 }

@@ -1,7 +1,7 @@
 import type { AstroDay } from './astroDay';
 import { isUpcoming } from './eventTime';
 
-export interface SunEvent {
+interface SunEvent {
   type: 'sunrise' | 'sunset';
   time: string;
 }

@@ -7,7 +7,7 @@ const NEXT_TIDE_COUNT = 4;
 
 type TideDay = Pick<AstroDay, 'extendedTides'>;
 
-export interface TideLevel {
+interface TideLevel {
   heightMeters: number;
   trend: 'rising' | 'falling';
   nextTide: Tide;

@@ -5,7 +5,7 @@ import type { WeatherCache } from '../weather/weatherCache';
 import { getUnexpiredRecords } from './forecastRecords';
 import { summarizeWeather, type WeatherSummary } from './weatherSummary';
 
-export interface PeriodSeries {
+interface PeriodSeries {
   periodCount: number;
   hoursPerPeriod: number;
 }

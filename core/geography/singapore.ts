@@ -2,7 +2,7 @@ import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import { type Bounds, type Coordinate, isWithinBounds } from './coordinate';
 import territory from './singaporeTerritory.json';
 
-export const SINGAPORE_BOUNDS: Bounds = [1.15, 103.6, 1.48, 104.1];
+const SINGAPORE_BOUNDS: Bounds = [1.15, 103.6, 1.48, 104.1];
 export const SINGAPORE_CENTER: Coordinate = { lat: 1.3521, lon: 103.8198 };
 export const OUTSIDE_SINGAPORE_MESSAGE = 'Choose a place in Singapore';
 

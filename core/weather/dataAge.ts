@@ -1,10 +1,10 @@
 import { DAY_MS, HOUR_MS } from '../time/durations';
 
-export const STALE_AGE_MS = HOUR_MS;
+const STALE_AGE_MS = HOUR_MS;
 export const EXPIRED_AGE_MS = DAY_MS;
 
 /** Stale data is drawn greyed out. Expired data is not drawn. */
-export type Freshness = 'fresh' | 'stale' | 'expired';
+type Freshness = 'fresh' | 'stale' | 'expired';
 
 /** `dataTimeMs` is an observation's own timestamp, or a forecast's fetch time. */
 export function getFreshness(dataTimeMs: number, nowMs: number): Freshness {

@@ -1,6 +1,6 @@
 import type { CurrentConditions } from './currentConditions';
 
-export interface Highlight {
+interface Highlight {
   /** "26°C, Thundery Showers, PSI 54, UV 2", without the parts that are missing. */
   text: string;
   isStale: boolean;

@@ -16,9 +16,10 @@ export function subscribeToDevPushes(
   pushToken: string,
   onPush: (push: DevPush) => void,
 ): void {
-  let lastPushId: number | undefined;
+  // The first response lists earlier pushes, so it delivers none.
+  let lastPushId = Infinity;
   void startPolling(`${apiUrl}/dev/pushes?pushToken=${pushToken}`, z.array(devPushSchema), (pushes) => {
-    pushes.filter(({ id }) => id > (lastPushId ?? Infinity)).forEach(onPush);
+    pushes.filter(({ id }) => id > lastPushId).forEach(onPush);
     lastPushId = pushes.at(-1)?.id ?? 0;
   });
 }

@@ -1,6 +1,6 @@
 import { type Clock, systemClock } from '../../core/time/clock';
 
-export interface AdjustableClock extends Clock {
+interface AdjustableClock extends Clock {
   advanceTime(durationMs: number): void;
 }
 

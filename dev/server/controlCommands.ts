@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { MINUTE_MS, SECOND_MS } from '../../core/time/durations';
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '../../core/time/durations';
 import { RADAR_SLOT_COUNT } from '../../core/weather/radarScale';
 import {
   hotspotCountSchema,
@@ -13,10 +13,10 @@ import { FEED_SOURCE_KEYS } from '../feed/feedSources';
 import { RAIN_MODES } from '../feed/simulation/rainModel';
 import type { BackendControls } from './backendControls';
 
-const minutesSchema = z
-  .number()
-  .min(0)
-  .max(366 * 24 * 60);
+const MAX_MINUTES = (366 * DAY_MS) / MINUTE_MS;
+const MAX_DELAY_SECONDS = 600;
+
+const minutesSchema = z.number().min(0).max(MAX_MINUTES);
 const stationSchema = z.object({ layer: stationLayerKeySchema, stationId: z.string() });
 const sourceSchema = z.enum(FEED_SOURCE_KEYS);
 
@@ -43,7 +43,11 @@ export const controlCommandSchema = z.discriminatedUnion('type', [
     forecast: z.string().trim().min(1),
   }),
   z.object({ type: z.enum(['failSource', 'restoreSource']), source: sourceSchema }),
-  z.object({ type: z.literal('delaySource'), source: sourceSchema, seconds: z.number().min(0).max(600) }),
+  z.object({
+    type: z.literal('delaySource'),
+    source: sourceSchema,
+    seconds: z.number().min(0).max(MAX_DELAY_SECONDS),
+  }),
 ]);
 type ControlCommand = z.infer<typeof controlCommandSchema>;
 

@@ -14,7 +14,7 @@ import type { BackendControls } from './backendControls';
 import { registerControlRoutes } from './controlRoutes';
 import { registerDevRoutes } from './devRoutes';
 
-export interface DevBackendOptions {
+interface DevBackendOptions {
   databaseUrl: string;
   /** Both ports default to a free one. */
   apiPort?: number;

@@ -3,7 +3,7 @@ const MAX_BUNDLE_BYTES = 5.5 * BYTES_PER_MB;
 const FORBIDDEN_MODULE_PATTERN = /^\/?(dev|scripts|server|test)\//;
 const ENTRY_MODULE_PATTERN = /^\/?index\.ts$/;
 
-export interface Bundle {
+interface Bundle {
   platform: string;
   sizeBytes: number;
   /** The source map's `sources`, which are relative to the repository root. */

@@ -1,9 +1,9 @@
 import { CONDITION_ICON_NAMES, createConditionSvg } from '../../assets/conditions/conditionDrawings';
 import type { ConditionIconName } from '../../core/weather/conditions';
+import type { ColorScheme } from '../../theme/colors';
 import type { Drawing } from './drawing';
 
 export const COLOR_SCHEMES = ['light', 'dark'] as const;
-type ColorScheme = (typeof COLOR_SCHEMES)[number];
 
 const COLORS = {
   light: { halo: '#FFFFFF', arrow: '#0E6B93', pin: '#0E6B93', surface: '#FDFBF7', shadow: '#0C2547' },

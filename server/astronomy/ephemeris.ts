@@ -10,6 +10,7 @@ import {
   SearchRiseSet,
 } from 'astronomy-engine';
 import { roundToDecimals } from '../../core/arithmetic';
+import type { HorizontalPosition } from '../../core/astronomy/skyPosition';
 import { SINGAPORE_CENTER } from '../../core/geography/singapore';
 import { DAY_MS } from '../../core/time/durations';
 import { getDurationMs, type Interval } from './interval';
@@ -32,10 +33,7 @@ export function getEquatorialCoordinates(body: Body, time: Date): EquatorialCoor
 }
 
 /** Returns the position of `body` to 0.1°, without refraction. */
-export function getHorizontalPosition(
-  body: Body,
-  timeMs: number,
-): { altitudeDegrees: number; azimuthDegrees: number } {
+export function getHorizontalPosition(body: Body, timeMs: number): HorizontalPosition {
   const time = new Date(timeMs);
   const { ra, dec } = getEquatorialCoordinates(body, time);
   const { altitude, azimuth } = Horizon(time, OBSERVER, ra, dec);

@@ -25,7 +25,7 @@ function getKind(partialInterval: Interval | null, totalInterval: Interval | nul
 }
 
 /** Returns null when no perceptible part of `eclipse` is above the horizon. */
-function describeVisiblePart(eclipse: LunarEclipseInfo): Eclipse | null {
+function findVisiblePart(eclipse: LunarEclipseInfo): Eclipse | null {
   const peakMs = convertToMs(eclipse.peak);
   const penumbralInterval = getPhaseInterval(peakMs, eclipse.sd_penum);
   const visibleInterval = findVisibleInterval(penumbralInterval, (direction, interval) =>
@@ -67,7 +67,7 @@ export function listLunarEclipses(interval: Interval): Eclipse[] {
     candidate = NextLunarEclipse(candidate.peak);
   }
   return candidates
-    .map(describeVisiblePart)
+    .map(findVisiblePart)
     .filter((eclipse) => eclipse !== null)
     .filter(({ visiblePeriod }) => Date.parse(visiblePeriod.end) > interval.startMs);
 }

@@ -18,15 +18,18 @@ import { findVisibleInterval } from './visibleInterval';
 const MIN_ALTITUDE_DEGREES = 5;
 const MIN_VISIBLE_DURATION_MS = 10 * MINUTE_MS;
 
+// A brighter planet shows in brighter twilight.
+const TWILIGHT_LIMITS = [
+  { maximumMagnitude: -3, sunAltitudeDegrees: -3 },
+  { maximumMagnitude: 0, sunAltitudeDegrees: -6 },
+  { maximumMagnitude: 1.5, sunAltitudeDegrees: -9 },
+];
+const FAINT_PLANET_SUN_ALTITUDE_DEGREES = -12;
+
 /** Returns the sun altitude below which the sky is dark enough for a planet of `magnitude`. */
 function getMaxSunAltitudeDegrees(magnitude: number): number {
-  if (magnitude <= -3) {
-    return -3;
-  }
-  if (magnitude <= 0) {
-    return -6;
-  }
-  return magnitude <= 1.5 ? -9 : -12;
+  const limit = TWILIGHT_LIMITS.find(({ maximumMagnitude }) => magnitude <= maximumMagnitude);
+  return limit?.sunAltitudeDegrees ?? FAINT_PLANET_SUN_ALTITUDE_DEGREES;
 }
 
 function findNightInterval(date: string, maxSunAltitudeDegrees: number): Interval {

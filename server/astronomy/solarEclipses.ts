@@ -32,7 +32,7 @@ function getPhaseInterval(start: EclipseEvent, end: EclipseEvent): Interval {
 }
 
 /** Returns null when no perceptible part of `eclipse` is above the horizon. */
-function describeVisiblePart(eclipse: LocalSolarEclipseInfo): Eclipse | null {
+function findVisiblePart(eclipse: LocalSolarEclipseInfo): Eclipse | null {
   const partialInterval = getPhaseInterval(eclipse.partial_begin, eclipse.partial_end);
   const visibleInterval = findVisibleInterval(partialInterval, (direction, interval) =>
     findHorizonCrossingMs(Body.Sun, direction, interval),
@@ -73,5 +73,5 @@ export function listSolarEclipses(interval: Interval): Eclipse[] {
     candidates.push(candidate);
     candidate = NextLocalSolarEclipse(candidate.peak.time, OBSERVER);
   }
-  return candidates.map(describeVisiblePart).filter((eclipse) => eclipse !== null);
+  return candidates.map(findVisiblePart).filter((eclipse) => eclipse !== null);
 }

@@ -1,5 +1,6 @@
 import type { Period } from '../../core/astronomy/astroDay';
 import { formatEventTime, getEventDate } from '../../core/astronomy/eventTime';
+import type { HorizontalPosition } from '../../core/astronomy/skyPosition';
 import { formatCompassPoint } from '../../core/geography/angles';
 import { countDaysBetween, getYear } from '../../core/time/calendar';
 import { formatShortDate, getStartOfDayMs } from '../../core/time/singaporeTime';
@@ -37,7 +38,7 @@ export function formatAltitude(altitudeDegrees: number): string {
 }
 
 /** Returns "22° up, ENE". */
-export function formatSkyPosition(position: { altitudeDegrees: number; azimuthDegrees: number }): string {
+export function formatSkyPosition(position: HorizontalPosition): string {
   return `${formatAltitude(position.altitudeDegrees)}, ${formatCompassPoint(position.azimuthDegrees)}`;
 }
 

@@ -9,6 +9,7 @@ export function useDaySummaries(firstDate: string, dayCount: number): AstronomyQ
   if (firstMonth.data === undefined || lastMonth.data === undefined) {
     return { data: undefined, hasFailed: firstMonth.hasFailed || lastMonth.hasFailed };
   }
-  const days = [...new Set([firstMonth.data, lastMonth.data])].flatMap((month) => month.days);
+  const isOneMonth = firstMonth.data.month === lastMonth.data.month;
+  const days = isOneMonth ? firstMonth.data.days : [...firstMonth.data.days, ...lastMonth.data.days];
   return { data: days.filter(({ date }) => date >= firstDate).slice(0, dayCount), hasFailed: false };
 }

@@ -6,6 +6,7 @@ import type { WeatherSourceKey } from '../../core/weather/weatherCache';
 import { SPACING } from '../../theme/metrics';
 import { CardSkeleton } from '../astronomy/CardSkeleton';
 import { Card } from '../components/Card';
+import { CardBody } from '../components/CardBody';
 import { CardHeader } from '../components/CardHeader';
 import { Column, Row } from '../components/Flex';
 import type { IconGlyph } from '../components/Icon';
@@ -49,7 +50,7 @@ export function IndexCard({
     <Card accessible style={{ flex: 1 }}>
       <CardHeader title={title} icon={icon} />
       <StaleScope isStale={measurement?.isStale}>
-        <Column $gap="xs" $padding="lg" style={{ paddingTop: 0, marginTop: -SPACING.xs }}>
+        <CardBody $gap="xs" style={{ marginTop: -SPACING.xs }}>
           <Row $align="baseline" style={{ flexWrap: 'wrap', columnGap: SPACING.sm }}>
             <Text variant="headline" weight="extrabold">
               {formatInteger(measurement?.value)}
@@ -59,7 +60,7 @@ export function IndexCard({
           <BandBar scale={scale} bandColors={bandColors} value={measurement?.value} />
           {children}
           {isUnavailable && <CardWarning>{DATA_UNAVAILABLE_MESSAGE}</CardWarning>}
-        </Column>
+        </CardBody>
       </StaleScope>
     </Card>
   );

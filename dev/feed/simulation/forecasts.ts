@@ -9,6 +9,7 @@ import { simulateSurfaceWeather, type SurfaceWeather } from './surfaceWeather';
 import { calculateUvIndex } from './uv';
 
 const FORECAST_HOUR_COUNT = 72;
+// One more than the app shows, so that a cached forecast still fills the week after midnight.
 const FORECAST_DAY_COUNT = 8;
 const RAINY_DAY_MINIMUM_PERCENT = 40;
 

@@ -9,6 +9,7 @@ interface Outlook {
 }
 
 const TRACE_RATE_MM_PER_HOUR = 0.3;
+const MINIMUM_CLOUD_COVERS = { cloudy: 0.65, partlyCloudy: 0.25 };
 
 /** In descending order of rain rate. */
 const RAIN_OUTLOOKS = [
@@ -33,11 +34,11 @@ export function getOutlook(rainRateMmPerHour: number, cloudCover: number, timeMs
   if (rainOutlook !== undefined) {
     return rainOutlook;
   }
-  if (cloudCover >= 0.65) {
+  if (cloudCover >= MINIMUM_CLOUD_COVERS.cloudy) {
     return { nowcastText: 'Cloudy', wmoCode: 3 };
   }
   const suffix = isNightTime(timeMs) ? '(Night)' : '(Day)';
-  return cloudCover >= 0.25
+  return cloudCover >= MINIMUM_CLOUD_COVERS.partlyCloudy
     ? { nowcastText: `Partly Cloudy ${suffix}`, wmoCode: 2 }
     : { nowcastText: `Fair ${suffix}`, wmoCode: 1 };
 }

@@ -29,9 +29,11 @@ function findAdjacentMonths(
   month: string,
   monthCount: number,
 ): Pick<CalendarPage, 'previousMonth' | 'nextMonth'> {
+  const previousMonth = addMonths(month, -monthCount);
+  const nextMonth = addMonths(month, monthCount);
   return {
-    previousMonth: [addMonths(month, -monthCount)].find(isMonthSupported),
-    nextMonth: [addMonths(month, monthCount)].find(isMonthSupported),
+    previousMonth: isMonthSupported(previousMonth) ? previousMonth : undefined,
+    nextMonth: isMonthSupported(nextMonth) ? nextMonth : undefined,
   };
 }
 

@@ -16,6 +16,7 @@ import { describeVisibleTime } from './planetTexts';
 /** Hours after the start of the date on which the night begins. */
 const TICK_HOURS = [21, 24, 27, 30];
 const TICK_LABEL_WIDTH = 48;
+const PLANET_LABEL_WIDTH_PERCENT = 60;
 
 const Sky = styled.View`
   justify-content: center;
@@ -65,7 +66,7 @@ function PlanetBar({
   const startPercent = getNightPercent(day, Date.parse(visibility.start.time));
   const endPercent = getNightPercent(day, Date.parse(visibility.end.time));
   // The label starts where the bar starts, or ends where it ends if that leaves it more room.
-  const isLabelAtStart = 100 - startPercent >= Math.min(endPercent, 60);
+  const isLabelAtStart = 100 - startPercent >= Math.min(endPercent, PLANET_LABEL_WIDTH_PERCENT);
   return (
     <Column accessible $gap="xs">
       <View

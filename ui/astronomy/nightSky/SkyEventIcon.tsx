@@ -1,7 +1,7 @@
 import { type ReactElement, useId } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, ClipPath, Defs, Ellipse, G, Path, Rect } from 'react-native-svg';
-import type { Eclipse, SkyEvent } from '../../../core/astronomy/skyEvent';
+import { type Eclipse, isEclipse, type SkyEvent } from '../../../core/astronomy/skyEvent';
 import { SKY_COLORS } from '../../../theme/astronomyColors';
 import { RADII } from '../../../theme/metrics';
 
@@ -76,7 +76,7 @@ function ZeroShadowDrawing(): ReactElement {
 }
 
 function EventDrawing({ event }: { event: SkyEvent }): ReactElement {
-  if ('visiblePeriod' in event) {
+  if (isEclipse(event)) {
     return <EclipseDrawing {...event} />;
   }
   return event.type === 'zeroShadowDay' ? (

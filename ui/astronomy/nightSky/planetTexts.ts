@@ -3,6 +3,7 @@ import type { PlanetVisibility } from '../../../core/astronomy/planet';
 import { formatPeriod } from '../astronomyTexts';
 
 const DIRECTIONS = ['north', 'north-east', 'east', 'south-east', 'south', 'south-west', 'west', 'north-west'];
+const DEGREES_PER_DIRECTION = 360 / DIRECTIONS.length;
 const LOW_ALTITUDE_DEGREES = 20;
 const HIGH_ALTITUDE_DEGREES = 50;
 const OVERHEAD_ALTITUDE_DEGREES = 75;
@@ -34,7 +35,7 @@ export function describeVisibleTime({
 
 /** Says where the planet first shows: "High in the west at dusk" or "Rises in the east". */
 export function describeFirstSighting({ start, isVisibleAtDusk }: PlanetVisibility): string {
-  const direction = DIRECTIONS[Math.round(start.azimuthDegrees / 45) % DIRECTIONS.length];
+  const direction = DIRECTIONS[Math.round(start.azimuthDegrees / DEGREES_PER_DIRECTION) % DIRECTIONS.length];
   if (!isVisibleAtDusk) {
     return `Rises in the ${direction}`;
   }
@@ -49,5 +50,8 @@ export function describeFirstSighting({ start, isVisibleAtDusk }: PlanetVisibili
 
 /** Returns "No planets", "1 planet" or "4 planets". */
 export function formatPlanetCount(planetCount: number): string {
-  return planetCount === 1 ? '1 planet' : `${planetCount === 0 ? 'No' : planetCount} planets`;
+  if (planetCount === 0) {
+    return 'No planets';
+  }
+  return planetCount === 1 ? '1 planet' : `${planetCount} planets`;
 }

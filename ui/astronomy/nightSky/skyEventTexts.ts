@@ -1,5 +1,5 @@
 import { formatEventTime } from '../../../core/astronomy/eventTime';
-import type { Eclipse, SeasonalEvent, SkyEvent } from '../../../core/astronomy/skyEvent';
+import { type Eclipse, isEclipse, type SeasonalEvent, type SkyEvent } from '../../../core/astronomy/skyEvent';
 import { formatPeriod } from '../astronomyTexts';
 
 interface SkyEventDescription {
@@ -51,7 +51,7 @@ function describeEclipse(eclipse: Eclipse): SkyEventDescription {
 }
 
 export function describeSkyEvent(event: SkyEvent): SkyEventDescription {
-  if ('visiblePeriod' in event) {
+  if (isEclipse(event)) {
     return describeEclipse(event);
   }
   return { ...SEASONAL_TEXTS[event.type], start: event.time, timeText: formatEventTime(event.time) };

@@ -1,3 +1,4 @@
+import type { HorizontalPosition } from '../../../core/astronomy/skyPosition';
 import { convertToRadians } from '../../../core/geography/angles';
 import type { ChartPoint } from '../chart/chartDefinition';
 
@@ -11,7 +12,7 @@ export function getDialPoint(bearingDegrees: number, radius: number): ChartPoint
 }
 
 /** Projects the sky from above: the zenith is the dial's centre and the horizon its rim. */
-export function projectOntoDial(position: { altitudeDegrees: number; azimuthDegrees: number }): ChartPoint {
+export function projectOntoDial(position: HorizontalPosition): ChartPoint {
   const zenithDistanceDegrees = 90 - Math.max(0, position.altitudeDegrees);
   return getDialPoint(position.azimuthDegrees, (HORIZON_RADIUS * zenithDistanceDegrees) / 90);
 }

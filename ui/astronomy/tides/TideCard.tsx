@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import type { AstroDay } from '../../../core/astronomy/astroDay';
 import { getNextTides } from '../../../core/astronomy/tideLevel';
 import { Card } from '../../components/Card';
+import { CardBody } from '../../components/CardBody';
 import { CardHeader } from '../../components/CardHeader';
-import { Column } from '../../components/Flex';
 import { StatRow } from '../../components/StatRow';
 import { Text } from '../../components/Text';
 import { CardSummary } from '../CardSummary';
@@ -46,10 +46,10 @@ export function TideCard({
       {day.tides.length > 0 ? (
         <TideAtCursor day={day} />
       ) : (
-        <Column $gap="xxs" $padding="lg" style={{ paddingTop: 0 }}>
+        <CardBody $gap="xxs">
           <Text variant="value">{NO_TIDES_SUMMARY.headline}</Text>
           <Text color="textSecondary">{NO_TIDES_SUMMARY.detail}</Text>
-        </Column>
+        </CardBody>
       )}
     </Card>
   );

@@ -3,7 +3,6 @@ import { styled } from 'styled-components/native';
 import { hasAnyWeather, listForecastPeriods, NEXT_3_HOURS } from '../../../core/forecast/forecastPeriods';
 import { groupNowcasts } from '../../../core/forecast/nowcastGroups';
 import { findNearestItem } from '../../../core/geography/coordinate';
-import { listNowcasts } from '../../../core/weather/currentConditions';
 import { useAppSelector } from '../../../state/hooks';
 import { selectSelectedLocation } from '../../../state/location/locationSlice';
 import { SPACING } from '../../../theme/metrics';
@@ -13,6 +12,7 @@ import { LocationChips } from '../../weather/LocationChips';
 import { RefreshableScrollView } from '../../weather/RefreshableScrollView';
 import { SourceNotices } from '../../weather/SourceNotices';
 import { StaleScope } from '../../weather/StaleScope';
+import { useNowcasts } from '../../weather/useNowcasts';
 import { useSourceStatus } from '../../weather/useSourceStatus';
 import { NoForecastPage } from '../NoForecastPage';
 import { useForecastSource } from '../useForecastSource';
@@ -31,7 +31,7 @@ export function NowTab(): ReactElement {
   const nowcastSource = useForecastSource('nowcast', nowMs);
   const hourlySource = useForecastSource('hourlyForecast', nowMs);
   const status = useSourceStatus('nowcast', 'hourlyForecast');
-  const nowcasts = listNowcasts(nowcastSource.entry, nowMs);
+  const nowcasts = useNowcasts();
   const localNowcast = findNearestItem(nowcasts, location);
   const periods = listForecastPeriods(hourlySource.entry, nowMs, NEXT_3_HOURS);
 

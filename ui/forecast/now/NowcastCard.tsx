@@ -4,13 +4,14 @@ import { formatTimeOfDay } from '../../../core/time/singaporeTime';
 import type { Nowcast } from '../../../core/weather/currentConditions';
 import { RADII, SPACING } from '../../../theme/metrics';
 import { FeatureCard } from '../../components/Card';
+import { CardBody } from '../../components/CardBody';
 import { CardHeader } from '../../components/CardHeader';
 import { Column, Row } from '../../components/Flex';
 import { Skeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { ConditionIcon } from '../../weather/ConditionIcon';
 import type { ForecastSource } from '../useForecastSource';
-import { CardInset, SourceCardBody } from './SourceCardBody';
+import { SourceCardBody } from './SourceCardBody';
 
 const CONDITION_ICON_SIZE = 72;
 
@@ -18,7 +19,7 @@ function NowcastDetails({ nowcast }: { nowcast: Nowcast }): ReactElement {
   const startTime = formatTimeOfDay(Date.parse(nowcast.validFrom));
   const endTime = formatTimeOfDay(Date.parse(nowcast.validTo));
   return (
-    <CardInset accessible>
+    <CardBody accessible>
       <Row $gap="md">
         <Column $gap="xs" $grow>
           <Text variant="headline">{nowcast.text}</Text>
@@ -31,13 +32,13 @@ function NowcastDetails({ nowcast }: { nowcast: Nowcast }): ReactElement {
         </Column>
         <ConditionIcon name={nowcast.iconName} size={CONDITION_ICON_SIZE} />
       </Row>
-    </CardInset>
+    </CardBody>
   );
 }
 
 function NowcastSkeleton(): ReactElement {
   return (
-    <CardInset>
+    <CardBody>
       <Row $gap="md">
         <Column $gap="md" $grow>
           <Skeleton width="80%" height={SPACING.xl} />
@@ -45,7 +46,7 @@ function NowcastSkeleton(): ReactElement {
         </Column>
         <Skeleton width={CONDITION_ICON_SIZE} height={CONDITION_ICON_SIZE} radius={RADII.pill} />
       </Row>
-    </CardInset>
+    </CardBody>
   );
 }
 

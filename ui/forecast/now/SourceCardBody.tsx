@@ -1,9 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { styled } from 'styled-components/native';
 import { selectIsConnected } from '../../../state/device/deviceSlice';
 import { useAppSelector } from '../../../state/hooks';
-import { SPACING } from '../../../theme/metrics';
 import { Button } from '../../components/Button';
+import { CardBody } from '../../components/CardBody';
 import { Column, Row } from '../../components/Flex';
 import { Text } from '../../components/Text';
 import { DATA_UNAVAILABLE_MESSAGE, SourceNotices } from '../../weather/SourceNotices';
@@ -19,15 +18,11 @@ interface SourceCardBodyProps {
   children: ReactNode;
 }
 
-export const CardInset = styled(Column)`
-  padding: 0px ${SPACING.lg}px ${SPACING.lg}px;
-`;
-
 function NoDataRow(): ReactElement {
   const isConnected = useAppSelector(selectIsConnected);
   const { isRefreshing, requestRefresh } = useRefresh();
   return (
-    <CardInset>
+    <CardBody>
       <Row $gap="md">
         <Column $gap="xxs" $grow>
           <Text variant="value">{isConnected ? DATA_UNAVAILABLE_MESSAGE : 'No recent forecast'}</Text>
@@ -35,7 +30,7 @@ function NoDataRow(): ReactElement {
         </Column>
         <Button label="Retry" variant="secondary" isCompact isBusy={isRefreshing} onPress={requestRefresh} />
       </Row>
-    </CardInset>
+    </CardBody>
   );
 }
 
@@ -48,9 +43,9 @@ export function SourceCardBody({ source, hasData, skeleton, children }: SourceCa
   return (
     <>
       {status.isUnavailable && (
-        <CardInset $gap="sm">
+        <CardBody $gap="sm">
           <SourceNotices status={status} />
-        </CardInset>
+        </CardBody>
       )}
       <StaleScope isStale={isStale}>{children}</StaleScope>
     </>

@@ -1,17 +1,12 @@
 import { DropIcon } from 'phosphor-react-native/src/icons/Drop';
 import { ThermometerSimpleIcon } from 'phosphor-react-native/src/icons/ThermometerSimple';
 import type { ReactElement, ReactNode } from 'react';
-import { styled } from 'styled-components/native';
-import { SPACING } from '../../../theme/metrics';
 import { Card } from '../../components/Card';
+import { CardBody } from '../../components/CardBody';
 import { CardHeader } from '../../components/CardHeader';
 import { Row } from '../../components/Flex';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
-
-const Body = styled.View`
-  padding: 0px ${SPACING.lg}px ${SPACING.md}px;
-`;
 
 export function ChartCard({ children }: { children: ReactNode }): ReactElement {
   return (
@@ -28,7 +23,7 @@ export function ChartCard({ children }: { children: ReactNode }): ReactElement {
           </Row>
         </Row>
       </CardHeader>
-      <Body>{children}</Body>
+      <CardBody $paddingBottom="md">{children}</CardBody>
     </Card>
   );
 }

@@ -2,7 +2,7 @@ import type { ForecastPeriod } from '../../../core/forecast/forecastPeriods';
 import { HOUR_MS } from '../../../core/time/durations';
 import { formatSingaporeTime, formatTimeOfDay } from '../../../core/time/singaporeTime';
 
-export interface ChartTick {
+interface ChartTick {
   x: number;
   label: string;
   isMidnight: boolean;
