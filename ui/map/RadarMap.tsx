@@ -32,7 +32,9 @@ export function RadarMap({ bottomInset }: { bottomInset: number }): ReactElement
 
   function handlePress(coordinate: Coordinate, featureIds: string[]): void {
     const pressedMarkers = markers.filter(({ id }) => featureIds.includes(id));
-    const marker = findNearestItem(pressedMarkers, coordinate);
+    // The native map reports the features of one overlay only, so it omits a pin beside a weather marker.
+    const candidateMarkers = pressedMarkers.length > 0 ? [...pressedMarkers, ...bookmarkMarkers] : [];
+    const marker = findNearestItem(candidateMarkers, coordinate);
     dispatch(selectionChanged(marker ? { type: 'marker', markerId: marker.id } : null));
   }
 

@@ -9,13 +9,15 @@ import {
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { convertToCoordinate, convertToLonLat } from '../../lonLat';
 import type { MapViewProps } from '../../map';
+import { useRegionHandlers } from './useRegionHandlers';
 
 function getFeatureIds(event: PressEvent | PressEventWithFeatures): string[] {
   return 'features' in event ? event.features.map(({ properties }) => String(properties?.id)) : [];
 }
 
 export function NativeMapView(props: MapViewProps): ReactElement {
-  const { initialCamera, cameraCommand, onPress, onLongPress, onGestureStart, onCameraIdle } = props;
+  const { initialCamera, cameraCommand, onPress, onLongPress } = props;
+  const regionHandlers = useRegionHandlers(props);
   const cameraRef = useRef<CameraRef>(null);
   const [initialViewState] = useState({
     center: convertToLonLat(initialCamera.center),
@@ -47,14 +49,7 @@ export function NativeMapView(props: MapViewProps): ReactElement {
         onPress?.(convertToCoordinate(nativeEvent.lngLat), getFeatureIds(nativeEvent))
       }
       onLongPress={({ nativeEvent }) => onLongPress?.(convertToCoordinate(nativeEvent.lngLat))}
-      onRegionWillChange={({ nativeEvent }) => {
-        if (nativeEvent.userInteraction) {
-          onGestureStart?.();
-        }
-      }}
-      onRegionDidChange={({ nativeEvent }) =>
-        onCameraIdle({ center: convertToCoordinate(nativeEvent.center), zoom: nativeEvent.zoom })
-      }
+      {...regionHandlers}
     >
       <Camera ref={cameraRef} initialViewState={initialViewState} {...props.cameraLimits} />
       <Images images={props.images} />

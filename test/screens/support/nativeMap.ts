@@ -16,17 +16,27 @@ export function longPressMap({ lat, lon }: Coordinate) {
   return emitMapEvent('onLongPress', { lngLat: [lon, lat] });
 }
 
-export function pressFeature(feature) {
-  return emitMapEvent('onPress', { lngLat: feature.geometry.coordinates, features: [feature] });
+export function pressFeature(feature, lngLat = feature.geometry.coordinates) {
+  return emitMapEvent('onPress', { lngLat, features: [feature] });
 }
 
 export function pressMap({ lat, lon }: Coordinate) {
   return emitMapEvent('onPress', { lngLat: [lon, lat] });
 }
 
+/** Moves the camera with a finger that stays on the map. */
+export function dragMapTo({ lat, lon }: Coordinate, zoom = 12) {
+  return emitMapEvent('onRegionIsChanging', { userInteraction: true, center: [lon, lat], zoom });
+}
+
 export async function panMapTo({ lat, lon }: Coordinate) {
-  await emitMapEvent('onRegionWillChange', { userInteraction: true });
+  await dragMapTo({ lat, lon });
   await emitMapEvent('onRegionDidChange', { userInteraction: true, center: [lon, lat], zoom: 12 });
+}
+
+/** Ends a camera move that the app requested. */
+export function finishCameraMove({ lat, lon }: Coordinate) {
+  return emitMapEvent('onRegionDidChange', { userInteraction: false, center: [lon, lat], zoom: 12 });
 }
 
 export function finishLoadingMap() {

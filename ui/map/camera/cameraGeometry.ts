@@ -1,8 +1,8 @@
 import type { Bounds, Coordinate } from '../../../core/geography/coordinate';
 import type { CameraLimits, MapCamera } from '../../../platform/map';
+import { getPointsPerDegree } from '../../../platform/mapScale';
 
 // iOS and Android treat camera padding differently, so cameras are computed here as a centre and a zoom.
-// This close to the equator, Web Mercator scales latitude and longitude alike to within 0.1%.
 
 export const CAMERA_LIMITS: CameraLimits = { minZoom: 8, maxZoom: 14, maxBounds: [103.1, 0.4, 104.6, 2.3] };
 export const NEIGHBORHOOD_ZOOM = 12;
@@ -10,7 +10,6 @@ export const CAMERA_MOVE_DURATION_MS = 450;
 
 /** The land from Tuas to Pulau Tekong, and from Pulau Semakau to Sembawang, with a margin for markers. */
 const ISLAND_BOUNDS: Bounds = [1.168, 103.59, 1.478, 104.1];
-const TILE_SIZE = 512;
 
 export interface Size {
   width: number;
@@ -21,10 +20,6 @@ export interface Size {
 export interface FreeArea {
   y: number;
   height: number;
-}
-
-function getPointsPerDegree(zoom: number): number {
-  return (TILE_SIZE * 2 ** zoom) / 360;
 }
 
 /** Returns the camera that puts `coordinate` in the middle of `freeArea`. */
