@@ -1,4 +1,5 @@
 import type { StoreContext } from '../types';
+import { refreshRequested } from '../weather/weatherSlice';
 import {
   appBackgrounded,
   appForegrounded,
@@ -9,7 +10,12 @@ import {
 } from './deviceSlice';
 
 /** Mirrors the app's lifecycle and connectivity into the store. Repeated reports dispatch nothing. */
-export async function startDeviceMonitoring({ services, dispatch, getState }: StoreContext): Promise<void> {
+export async function startDeviceMonitoring({
+  services,
+  dispatch,
+  getState,
+  startListening,
+}: StoreContext): Promise<void> {
   function updateLifecycle(isInForeground: boolean): void {
     if (isInForeground !== selectIsInForeground(getState())) {
       dispatch(isInForeground ? appForegrounded() : appBackgrounded());
@@ -22,9 +28,18 @@ export async function startDeviceMonitoring({ services, dispatch, getState }: St
     }
   }
 
+  async function checkConnection(): Promise<void> {
+    // An unknown state counts as connected, so that requests are still tried.
+    updateConnection(await services.network.isConnected().catch(() => true));
+  }
+
   updateLifecycle(services.lifecycle.isInForeground());
   services.lifecycle.addListener(updateLifecycle);
-  // An unknown state counts as connected, so that requests are still tried.
-  updateConnection(await services.network.isConnected().catch(() => true));
+  await checkConnection();
   services.network.addListener(updateConnection);
+  // After a network change in the background, Android's last event can be a stale loss (expo #47846).
+  startListening({
+    predicate: (action, state) => refreshRequested.match(action) && !selectIsConnected(state),
+    effect: checkConnection,
+  });
 }

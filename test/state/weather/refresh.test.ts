@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../../core/time/durations';
+import { selectIsConnected } from '../../../state/device/deviceSlice';
 import { selectSourceStatus } from '../../../state/weather/sourceStatus';
 import { refreshRequested, selectWeather } from '../../../state/weather/weatherSlice';
 import { createReading, NOON_MS } from '../../factories/weather';
@@ -49,6 +50,18 @@ test('refreshes on reconnection', async () => {
   await advanceTime();
 
   expect(getTemperature(store)).toBe(29.4);
+});
+
+test('corrects a stale connection loss on returning to the foreground', async () => {
+  const phone = createPhone();
+  const store = await launchStore(phone);
+  phone.setInForeground(false);
+  phone.events.emit('network', false);
+
+  phone.setInForeground(true);
+  await advanceTime();
+
+  expect(selectIsConnected(store.getState())).toBe(true);
 });
 
 test.each([
