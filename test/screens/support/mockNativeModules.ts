@@ -7,6 +7,7 @@ jest.mock('expo-network', () => jest.requireActual('../nativeModules/expoNetwork
 jest.mock('expo-notifications', () => jest.requireActual('../nativeModules/expoNotifications'));
 jest.mock('expo-secure-store', () => jest.requireActual('../nativeModules/expoSecureStore'));
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
+jest.mock('expo-haptics');
 jest.mock('expo-speech', () => ({ speak: jest.fn(), stop: jest.fn() }));
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/lib/module/mock'));
 jest.mock(
