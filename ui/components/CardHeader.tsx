@@ -24,7 +24,7 @@ const Container = styled(Row)`
 export function CardHeader({ title, icon, onOpenDetails, children }: CardHeaderProps): ReactElement {
   const content = (
     <Container $gap="xs">
-      <Row $gap="sm" $grow style={{ paddingVertical: SPACING.md }}>
+      <Row $gap="sm" $grow style={{ paddingTop: SPACING.md, paddingBottom: SPACING.md }}>
         {icon && <Icon glyph={icon} size="sm" color="textSecondary" />}
         <Text variant="section" role={onOpenDetails ? undefined : 'heading'}>
           {title}

@@ -6,6 +6,7 @@ import { NavigationArrowIcon } from 'phosphor-react-native/src/icons/NavigationA
 import { PlayIcon } from 'phosphor-react-native/src/icons/Play';
 import { StopIcon } from 'phosphor-react-native/src/icons/Stop';
 import type { ReactElement } from 'react';
+import { styled } from 'styled-components/native';
 import { useAppDispatch, useAppSelector } from '../../../state/hooks';
 import { fitIsland, releaseCamera } from '../../../state/map/cameraThunks';
 import { startGpsFollow } from '../../../state/map/gpsFollowThunks';
@@ -19,6 +20,11 @@ import { RADII, SPACING } from '../../../theme/metrics';
 import { useRefresh } from '../../weather/useRefresh';
 import { MapButton, MapButtonGroup } from './MapButton';
 
+const Container = styled(MapButtonGroup)`
+  padding: ${SPACING.xs}px;
+  border-radius: ${RADII.sheet}px;
+`;
+
 export function Toolbar(): ReactElement {
   const dispatch = useAppDispatch();
   const isAnimating = useAppSelector(selectIsAnimating);
@@ -26,7 +32,7 @@ export function Toolbar(): ReactElement {
   const { isRefreshing, requestRefresh } = useRefresh();
 
   return (
-    <MapButtonGroup $isHorizontal style={{ padding: SPACING.xs, borderRadius: RADII.sheet }}>
+    <Container $isHorizontal>
       <MapButton icon={GearSixIcon} label="Settings" onPress={() => router.navigate('/settings')} />
       <MapButton
         icon={isAnimating ? StopIcon : PlayIcon}
@@ -48,6 +54,6 @@ export function Toolbar(): ReactElement {
         onPress={() => dispatch(isFollowing ? releaseCamera() : startGpsFollow())}
       />
       <MapButton icon={ArrowsClockwiseIcon} label="Refresh" isBusy={isRefreshing} onPress={requestRefresh} />
-    </MapButtonGroup>
+    </Container>
   );
 }
