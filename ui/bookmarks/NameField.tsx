@@ -1,4 +1,5 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import { styled, useTheme } from 'styled-components/native';
 import { countCodePoints, MAX_NAME_LENGTH } from '../../core/bookmarks/bookmark';
 import type { ColorToken } from '../../theme/colors';
@@ -31,16 +32,17 @@ export function NameField({
   const hasError = field.errorMessage !== undefined;
   const validBorderColor = isFocused ? 'textAccent' : 'outline';
 
+  useEffect(() => {
+    if (field.errorMessage !== undefined) {
+      AccessibilityInfo.announceForAccessibility(field.errorMessage);
+    }
+  }, [field.errorMessage]);
+
   return (
     <Column $gap="xs">
       <Row $gap="sm" $justify="space-between">
         {/* The error takes the label's position, so that the form keeps its height above the keyboard. */}
-        <Text
-          variant="caption"
-          weight="semibold"
-          color={hasError ? 'textDestructive' : 'textSecondary'}
-          aria-live="polite"
-        >
+        <Text variant="caption" weight="semibold" color={hasError ? 'textDestructive' : 'textSecondary'}>
           {field.errorMessage ?? 'Name'}
         </Text>
         <Text variant="caption" isTabular style={{ flexShrink: 0 }}>

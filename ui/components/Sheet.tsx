@@ -55,8 +55,8 @@ export function Sheet({ title, isOpen, onClose, children }: SheetProps): ReactEl
     >
       <Scrim behavior="padding" style={{ paddingTop: insets.top }}>
         <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-        <Animated.View style={[{ flexShrink: 1 }, slideStyle]}>
-          <SheetSurface onAccessibilityEscape={onClose}>
+        <Animated.View onAccessibilityEscape={onClose} style={[{ flexShrink: 1 }, slideStyle]}>
+          <SheetSurface>
             <Row $padding="lg" $gap="md" $justify="space-between" style={{ paddingBottom: SPACING.xs }}>
               <Text variant="headline" role="heading">
                 {title}

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { SINGAPORE_CENTER } from '../../../core/geography/singapore';
 import { BEDOK_JETTY, JOHOR_BAHRU } from '../../factories/coordinates';
 import { pressDialogButton } from '../support/dialogs';
@@ -98,6 +99,14 @@ test.each([
   await saveAs(name);
 
   expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+});
+
+test('announces a name error to screen readers', async () => {
+  await launchApp('/bookmarks/new');
+
+  await saveAs('');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Enter a name for this place');
 });
 
 test('refuses a 21st bookmark from the map', async () => {
