@@ -28,8 +28,15 @@ interface SubscriptionRoutesOptions {
   limits: ServerLimits;
 }
 
-function createStatus(bookmarks: StoredBookmark[]): SubscriptionStatus {
-  return { bookmarks: bookmarks.map(({ id, alertState }) => ({ id, rainState: alertState.rainState })) };
+/** The stored state outlasts a gap in the data, but is not reported as current during one. */
+function createStatus(bookmarks: StoredBookmark[], rainData: RainData): SubscriptionStatus {
+  return {
+    bookmarks: bookmarks.map((bookmark) => {
+      const { rainState } = bookmark.alertState;
+      const hasUsableData = observeRain(rainData, bookmark, rainState).rainState !== 'unknown';
+      return { id: bookmark.id, rainState: hasUsableData ? rainState : 'unknown' };
+    }),
+  };
 }
 
 export async function subscriptionRoutes(
@@ -52,7 +59,7 @@ export async function subscriptionRoutes(
     if (bookmarks === undefined) {
       throw new UnauthorizedError();
     }
-    return createStatus(bookmarks);
+    return createStatus(bookmarks, rainData);
   });
 
   app.get('/v1/subscription/:installId', async (request) => {
@@ -60,7 +67,8 @@ export async function subscriptionRoutes(
     if (key === undefined) {
       throw new SubscriptionNotFoundError();
     }
-    return createStatus(await findBookmarks(database, { firstKey: key, lastKey: key }));
+    const bookmarks = await findBookmarks(database, { firstKey: key, lastKey: key });
+    return createStatus(bookmarks, getAlertConditions(sources, clock.getNowMs()).rainData);
   });
 
   app.delete('/v1/subscription/:installId', writeOptions, async (request, reply) => {

@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'vitest';
+import { MINUTE_MS } from '../../../core/time/durations';
 import { INSTALL_ID, OFFICE } from '../../factories/subscription';
 import { connectClient } from '../testDatabase';
 import { startTestServer } from '../testServer';
@@ -90,6 +91,34 @@ describe('GET', () => {
     const server = await startTestServer();
 
     expect((await server.getSubscription()).statusCode).toBe(404);
+  });
+});
+
+describe('a gap in the rain data', () => {
+  test.each(['getSubscription', 'putSubscription'] as const)(
+    'makes %s report unknown',
+    async (requestName) => {
+      const server = await startTestServer();
+      await server.putSubscription();
+
+      server.clock.advanceTime(21 * MINUTE_MS);
+
+      expect((await server[requestName]()).json()).toEqual({
+        bookmarks: [{ id: OFFICE.id, rainState: 'unknown' }],
+      });
+    },
+  );
+
+  test('keeps the stored state, so rain after it sends a start', async () => {
+    const server = await startTestServer();
+    await server.putSubscription();
+    server.clock.advanceTime(60 * MINUTE_MS);
+    await server.putSubscription();
+    server.feed.setRainfall(1);
+
+    await server.runNextCycle();
+
+    expect(server.getPushTitles()).toEqual(['Rain started near Office']);
   });
 });
 
