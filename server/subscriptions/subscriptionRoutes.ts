@@ -1,5 +1,6 @@
 import createError from '@fastify/error';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { observeRain, type RainData } from '../../core/alerts/rainObservation';
 import { subscriptionSchema, type SubscriptionStatus } from '../../core/alerts/subscription';
 import type { Clock } from '../../core/time/clock';
 import { getAlertConditions } from '../alerts/alertConditions';
