@@ -6,6 +6,8 @@ const typescriptEslint = require('typescript-eslint');
 const ALLOWED_IMPORTS = {
   core: [],
   theme: [],
+  assets: [],
+  config: ['core', 'theme'],
   platform: ['core', 'assets'],
   state: ['core', 'platform'],
   ui: ['core', 'theme', 'assets', 'platform', 'state'],
@@ -16,14 +18,20 @@ const ALLOWED_IMPORTS = {
 };
 const PRODUCT_DIRECTORIES = Object.keys(ALLOWED_IMPORTS);
 const TOOLING_DIRECTORIES = ['dev', 'test', 'scripts'];
-const ALL_DIRECTORIES = [...PRODUCT_DIRECTORIES, 'assets', ...TOOLING_DIRECTORIES];
+const ALL_DIRECTORIES = [...PRODUCT_DIRECTORIES, ...TOOLING_DIRECTORIES];
+
+function listOtherDirectories(directories) {
+  return ALL_DIRECTORIES.filter((directory) => !directories.includes(directory));
+}
 
 const importZones = [
   ...Object.entries(ALLOWED_IMPORTS).map(([target, allowedDirectories]) => ({
     target,
-    from: ALL_DIRECTORIES.filter((directory) => ![target, ...allowedDirectories].includes(directory)),
+    from: listOtherDirectories([target, ...allowedDirectories]),
   })),
-  { target: 'index.ts', from: ['server', ...TOOLING_DIRECTORIES] },
+  { target: 'index.ts', from: ['config', 'server', ...TOOLING_DIRECTORIES] },
+  { target: 'app.config.ts', from: listOtherDirectories(['config', 'core', 'theme']) },
+  { target: 'dev', from: 'scripts' },
   {
     target: ['state', 'ui', 'widget', 'bootstrap', 'platform/*.{ts,tsx}'],
     from: 'platform/adapters',
@@ -40,6 +48,7 @@ module.exports = defineConfig([
       eqeqeq: 'error',
       'no-empty': 'error',
       'no-nested-ternary': 'error',
+      'import/no-extraneous-dependencies': ['error', { packageDir: __dirname }],
       'import/no-restricted-paths': ['error', { basePath: __dirname, zones: importZones }],
       'import/order': ['error', { alphabetize: { order: 'asc', caseInsensitive: true } }],
       // tsc checks the same, and these rules parse every imported package.
@@ -50,6 +59,11 @@ module.exports = defineConfig([
       'import/no-named-as-default-member': 'off',
       'import/no-unresolved': 'off',
     },
+  },
+  {
+    // The server is installed without the app's packages.
+    files: ['server/**', 'core/**'],
+    rules: { 'import/no-extraneous-dependencies': ['error', { packageDir: `${__dirname}/server` }] },
   },
   {
     files: ['**/*.js'],

@@ -1,7 +1,7 @@
 import type { ForecastPeriod } from './forecastPeriods';
 
 /** Nine hours to each side in 3-hour periods, which leaves about one high and one low a day. */
-const NEIGHBOUR_COUNT = 3;
+const NEIGHBOR_COUNT = 3;
 
 export function listTemperatures(periods: readonly ForecastPeriod[]): number[] {
   return periods.flatMap(({ weather }) => weather?.temperatureCelsius ?? []);
@@ -16,8 +16,8 @@ export function findTemperatureExtreme(
   if (temperature === undefined) {
     return undefined;
   }
-  const earlierValues = listTemperatures(periods.slice(Math.max(0, index - NEIGHBOUR_COUNT), index));
-  const laterValues = listTemperatures(periods.slice(index + 1, index + 1 + NEIGHBOUR_COUNT));
+  const earlierValues = listTemperatures(periods.slice(Math.max(0, index - NEIGHBOR_COUNT), index));
+  const laterValues = listTemperatures(periods.slice(index + 1, index + 1 + NEIGHBOR_COUNT));
   if (temperature > Math.max(...earlierValues) && temperature >= Math.max(...laterValues)) {
     return 'high';
   }

@@ -2,7 +2,7 @@ import { execFile } from 'node:child_process';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import fastifyStatic from '@fastify/static';
-import Fastify from 'fastify';
+import fastify from 'fastify';
 import { LOOPBACK_HOST } from '../ports';
 
 const PREVIEW_ROOT = path.join(__dirname, '../preview');
@@ -19,7 +19,7 @@ export default async function servePreview(): Promise<() => Promise<void>> {
     },
   );
 
-  const server = Fastify({ forceCloseConnections: true });
+  const server = fastify({ forceCloseConnections: true });
   await server.register(fastifyStatic, { root: OUTPUT_DIRECTORY });
   server.setNotFoundHandler((_request, reply) => reply.sendFile('index.html'));
   process.env.PREVIEW_URL = await server.listen({ host: LOOPBACK_HOST, port: 0 });

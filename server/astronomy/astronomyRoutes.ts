@@ -14,7 +14,7 @@ import { dateQuerySchema, monthQuerySchema, yearQuerySchema } from './querySchem
 // The largest response, a month, takes about 16 KB.
 const MAX_CACHED_RESPONSE_COUNT = 1000;
 
-export async function astronomyRoutes(server: FastifyInstance, { clock }: { clock: Clock }): Promise<void> {
+export async function astronomyRoutes(app: FastifyInstance, { clock }: { clock: Clock }): Promise<void> {
   const cache = new LRUCache<string, PreparedResponse>({ max: MAX_CACHED_RESPONSE_COUNT });
 
   function getCachedResponse(key: string, computeBody: () => unknown): PreparedResponse {
@@ -34,24 +34,24 @@ export async function astronomyRoutes(server: FastifyInstance, { clock }: { cloc
   // A process's first computation is several times slower than the rest, so it runs at start-up.
   getDayResponse(getCurrentDate());
 
-  server.get('/v1/astro', (request, reply) => {
+  app.get('/v1/astro', (request, reply) => {
     const { date = getCurrentDate() } = parseRequestInput(dateQuerySchema, request.query);
     return sendPreparedResponse(request, reply, getDayResponse(date));
   });
 
-  server.get('/v1/astro/month', (request, reply) => {
+  app.get('/v1/astro/month', (request, reply) => {
     const { month = getMonth(getCurrentDate()) } = parseRequestInput(monthQuerySchema, request.query);
     const response = getCachedResponse(`month:${month}`, () => computeAstroMonth(month));
     return sendPreparedResponse(request, reply, response);
   });
 
-  server.get('/v1/astro/year', (request, reply) => {
+  app.get('/v1/astro/year', (request, reply) => {
     const { year = getYear(getCurrentDate()) } = parseRequestInput(yearQuerySchema, request.query);
     const response = getCachedResponse(`year:${year}`, () => computeAstroYear(year));
     return sendPreparedResponse(request, reply, response);
   });
 
-  server.get('/v1/astro/events', (request, reply) => {
+  app.get('/v1/astro/events', (request, reply) => {
     const { date = getCurrentDate() } = parseRequestInput(dateQuerySchema, request.query);
     const response = getCachedResponse(`events:${date}`, () => computeAstroEvents(date));
     return sendPreparedResponse(request, reply, response);

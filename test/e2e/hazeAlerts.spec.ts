@@ -1,6 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import { test } from '../../dev/harness/fixtures';
 import type { DevBackend } from '../../dev/server/startDevBackend';
+import { listPushTitles } from './listPushTitles';
 
 /** Turns on a switch in Settings, and waits until the server has stored the subscription. */
 async function enableSwitch(page: Page, name: string) {
@@ -14,10 +15,6 @@ async function enableSwitch(page: Page, name: string) {
 async function runCycleAt(backend: DevBackend, timestamp: string) {
   await backend.advanceClock(Date.parse(timestamp) - backend.clock.getNowMs());
   await backend.runAlertCycle();
-}
-
-function listPushTitles(backend: DevBackend) {
-  return backend.listPushes().map(({ title }) => title);
 }
 
 test.beforeEach(async ({ app, backend }) => {

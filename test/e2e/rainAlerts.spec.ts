@@ -1,15 +1,15 @@
 import { expect } from '@playwright/test';
 import { test } from '../../dev/harness/fixtures';
+import type { DevBackend } from '../../dev/server/startDevBackend';
+import { listPushTitles } from './listPushTitles';
 
 /** Macritchie Reservoir, the gauge nearest to the island centre. */
 const GAUGE_ID = 'S07';
 
-async function runCycleWithRainfall(backend, rainfallMm) {
+async function runCycleWithRainfall(backend: DevBackend, rainfallMm: number) {
   backend.feed.setReading('rainfall', GAUGE_ID, { value: rainfallMm });
   await backend.runAlertCycle();
 }
-
-const listPushTitles = (backend) => backend.listPushes().map(({ title }) => title);
 
 test.beforeEach(async ({ app, backend, page }) => {
   backend.feed.setRainMode('dry');

@@ -1,10 +1,8 @@
 import sharp from 'sharp';
 import type { RadarGrid } from '../../core/alerts/radarGrid';
-import type { Bounds } from '../../core/geography/coordinate';
 import { FEED_RADAR_COLORS } from '../../server/radar/feedColorScale';
+import { RADAR_BOUNDS } from './coordinates';
 import { NOON_MS } from './weather';
-
-export const RADAR_BOUNDS: Bounds = [1.156, 103.565, 1.475, 104.13];
 
 /** `rows` holds intensity levels, north first. */
 export function createRadarGrid(rows: number[][], overrides: Partial<RadarGrid> = {}): RadarGrid {

@@ -1,3 +1,4 @@
+import { HOUR_MS, MINUTE_MS } from '../../core/time/durations';
 import { formatTimestamp } from '../../core/time/singaporeTime';
 import {
   type DailyForecast,
@@ -9,6 +10,7 @@ import {
   regionKeySchema,
   type StationReading,
 } from '../../core/weather/schemas';
+import { RADAR_BOUNDS } from './coordinates';
 
 /** Noon in Singapore on Monday 18 January 2027. Every factory's record is current at this time. */
 export const NOON_MS = Date.parse('2027-01-18T12:00:00+08:00');
@@ -45,11 +47,17 @@ export function createRadarFrame(timeMs = NOON_MS, overrides: Partial<RadarFrame
   return {
     time: formatTimestamp(timeMs),
     imageUri: `/v1/radar/images/${timeMs}.png`,
-    bounds: [1.156, 103.565, 1.475, 104.13],
+    bounds: RADAR_BOUNDS,
     motionVector: { dx: 0, dy: 0 },
     hasRain: true,
     ...overrides,
   };
+}
+
+export function createRadarFrames(frameCount: number, newestTimeMs = NOON_MS) {
+  return Array.from({ length: frameCount }, (_, index) =>
+    createRadarFrame(newestTimeMs - (frameCount - 1 - index) * 5 * MINUTE_MS),
+  );
 }
 
 export function createNowcastArea(overrides: Partial<NowcastArea> = {}): NowcastArea {
@@ -81,4 +89,12 @@ export function createHourlyForecast(
     code: 2,
     ...overrides,
   };
+}
+
+/** Creates a cache entry with a record an hour from `startMs`, its fetch time. A null leaves a gap. */
+export function createHourlyEntry(hours: (Partial<HourlyForecast> | null)[], startMs = NOON_MS) {
+  const data = hours.flatMap((overrides, hourIndex) =>
+    overrides === null ? [] : createHourlyForecast(startMs + hourIndex * HOUR_MS, overrides),
+  );
+  return { data, fetchedAtMs: startMs };
 }

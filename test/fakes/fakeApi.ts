@@ -1,12 +1,12 @@
 import type { Subscription } from '../../core/alerts/subscription';
 import type { RainState } from '../../core/bookmarks/bookmark';
-import { MINUTE_MS, HOUR_MS } from '../../core/time/durations';
+import { HOUR_MS } from '../../core/time/durations';
 import { addDays, formatTimestamp } from '../../core/time/singaporeTime';
 import {
   createDailyForecast,
   createHourlyForecast,
   createNowcastArea,
-  createRadarFrame,
+  createRadarFrames,
   createReading,
   createRegions,
   NOON_MS,
@@ -17,12 +17,6 @@ export const FAKE_API_URL = 'https://api.raintree.test';
 
 /** A JSON body, or a function that returns a JSON body or a `Response`. */
 type Route = object | ((request: Request) => unknown);
-
-export function createRadarFrames(frameCount: number, newestTimeMs = NOON_MS) {
-  return Array.from({ length: frameCount }, (_value, index) =>
-    createRadarFrame(newestTimeMs - (frameCount - 1 - index) * 5 * MINUTE_MS),
-  );
-}
 
 function createWeatherRoutes(): Record<string, Route> {
   return {
@@ -37,10 +31,10 @@ function createWeatherRoutes(): Record<string, Route> {
     '/v1/uv': { value: 7, timestamp: formatTimestamp(NOON_MS) },
     '/v1/hotspots': { date: '2027-01-17', region: 'Sumatra', count: 34 },
     '/v1/nowcast': [createNowcastArea()],
-    '/v1/forecast/hourly': Array.from({ length: 72 }, (_value, hour) =>
+    '/v1/forecast/hourly': Array.from({ length: 72 }, (_, hour) =>
       createHourlyForecast(NOON_MS + hour * HOUR_MS),
     ),
-    '/v1/forecast/daily': Array.from({ length: 7 }, (_value, day) =>
+    '/v1/forecast/daily': Array.from({ length: 7 }, (_, day) =>
       createDailyForecast({ date: addDays('2027-01-18', day) }),
     ),
   };

@@ -2,7 +2,8 @@ import type { RequestListener } from 'node:http';
 import type { Clock } from '../../core/time/clock';
 import { formatTimestamp } from '../../core/time/singaporeTime';
 import type { RegionKey } from '../../core/weather/schemas';
-import { createFeedPng, RADAR_BOUNDS } from '../factories/radar';
+import { RADAR_BOUNDS } from '../factories/coordinates';
+import { createFeedPng } from '../factories/radar';
 import { createReading, createRegions } from '../factories/weather';
 import { startHttpServer } from './httpServer';
 

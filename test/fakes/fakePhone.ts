@@ -5,10 +5,11 @@ import { systemClock } from '../../core/time/clock';
 import type { PermissionStatus } from '../../platform/permission';
 import type { StoreServices } from '../../platform/services';
 import type { KeyValueStorage } from '../../platform/storage';
+import { BEDOK_JETTY } from '../factories/coordinates';
 import { FAKE_API_URL, FakeApi } from './fakeApi';
 import { FakeWidget } from './fakeWidget';
 
-export class FakePermission {
+class FakePermission {
   status: PermissionStatus = 'undetermined';
   /** What the user answers when prompted. */
   answer: PermissionStatus = 'granted';
@@ -37,7 +38,7 @@ export class FakePhone {
   isInForeground = true;
   locationPermission = new FakePermission();
   notificationPermission = new FakePermission();
-  position: Coordinate = { lat: 1.3063, lon: 103.9418 };
+  position: Coordinate = BEDOK_JETTY;
   pushToken = 'token-1';
   events = new EventEmitter();
 

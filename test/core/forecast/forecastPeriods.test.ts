@@ -7,8 +7,7 @@ import {
 } from '../../../core/forecast/forecastPeriods';
 import { DAY_MS, MINUTE_MS } from '../../../core/time/durations';
 import { formatTimestamp } from '../../../core/time/singaporeTime';
-import { NOON_MS } from '../../factories/weather';
-import { createHourlyEntry } from './hourlyEntry';
+import { createHourlyEntry, NOON_MS } from '../../factories/weather';
 
 const WARMING_ENTRY = createHourlyEntry([25, 26, 27, 28, 29].map((temp) => ({ temp })));
 

@@ -2,8 +2,7 @@ import { expect, test } from 'vitest';
 import { listForecastPeriods, NEXT_48_HOURS } from '../../../core/forecast/forecastPeriods';
 import { describeChart, describePeriod, formatRainTotal } from '../../../core/forecast/periodTexts';
 import type { HourlyForecast } from '../../../core/weather/schemas';
-import { NOON_MS } from '../../factories/weather';
-import { createHourlyEntry } from './hourlyEntry';
+import { createHourlyEntry, NOON_MS } from '../../factories/weather';
 
 function createPeriods(hours: (Partial<HourlyForecast> | null)[]) {
   return listForecastPeriods(createHourlyEntry(hours), NOON_MS, NEXT_48_HOURS);

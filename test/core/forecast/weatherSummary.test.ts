@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { summarizeWeather } from '../../../core/forecast/weatherSummary';
 import type { HourlyForecast } from '../../../core/weather/schemas';
-import { createHourlyEntry } from './hourlyEntry';
+import { createHourlyEntry } from '../../factories/weather';
 
 function summarizeHours(...hours: Partial<HourlyForecast>[]) {
   return summarizeWeather(createHourlyEntry(hours).data);

@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
 import { findNearestItem, getDistanceKm } from '../../../core/geography/coordinate';
+import { CHANGI } from '../../factories/coordinates';
 
 const TUAS = { lat: 1.2938, lon: 103.6184 };
-const CHANGI = { lat: 1.3678, lon: 103.9823 };
 
 test('matches the great-circle distance from Tuas to Changi', () => {
   expect(getDistanceKm(TUAS, CHANGI)).toBeCloseTo(41.28, 2);

@@ -2,10 +2,12 @@ import { expect, test } from 'vitest';
 import { SINGAPORE_CENTER } from '../../../core/geography/singapore';
 import { HOUR_MS } from '../../../core/time/durations';
 import { getCurrentConditions } from '../../../core/weather/currentConditions';
+import { CHANGI } from '../../factories/coordinates';
 import { createNowcastArea, createReading, createRegions, NOON_MS } from '../../factories/weather';
 
-const CHANGI = { lat: 1.3678, lon: 103.9823 };
-const createEntry = (data) => ({ data, fetchedAtMs: NOON_MS });
+function createEntry<Data>(data: Data) {
+  return { data, fetchedAtMs: NOON_MS };
+}
 
 test('takes the temperature from the nearest station', () => {
   const temperature = createEntry([createReading({ value: 26 }), createReading({ ...CHANGI, value: 31 })]);
@@ -13,7 +15,7 @@ test('takes the temperature from the nearest station', () => {
   expect(getCurrentConditions({ temperature }, CHANGI, NOON_MS).temperature.value).toBe(31);
 });
 
-test('passes over a nearer station that has no value', () => {
+test('skips a nearer station that has no value', () => {
   const temperature = createEntry([createReading({ value: 26 }), createReading({ ...CHANGI, value: null })]);
 
   expect(getCurrentConditions({ temperature }, CHANGI, NOON_MS).temperature.value).toBe(26);
@@ -50,4 +52,10 @@ test('reports UV 0 at night', () => {
     value: 0,
     isStale: false,
   });
+});
+
+test('omits a UV reading that is over 24 hours old', () => {
+  const uv = createEntry({ value: 7, timestamp: '2027-01-18T12:00:00+08:00' });
+
+  expect(getCurrentConditions({ uv }, SINGAPORE_CENTER, NOON_MS + 25 * HOUR_MS).uv).toBeUndefined();
 });

@@ -2,8 +2,9 @@ import { expect, test } from 'vitest';
 import { calculateMotionVector, getWindArrowDegrees } from '../../../core/weather/wind';
 import { createReading } from '../../factories/weather';
 
-const createWind = (value, windDirectionDegrees) =>
-  createReading({ layer: 'wind', value, windDirectionDegrees });
+function createWind(value: number | null, windDirectionDegrees: number | null) {
+  return createReading({ layer: 'wind', value, windDirectionDegrees });
+}
 
 test.each([
   [0, 180],

@@ -1,39 +1,30 @@
-import sharp from 'sharp';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { HOUR_MS } from '../../../core/time/durations';
-import { createTemporaryDatabase } from '../../../dev/database/createTemporaryDatabase';
 import { loadRecording } from '../../../dev/feed/recording/loadRecording';
 import { replayAlerts } from '../../../dev/replay/replayAlerts';
+import { RADAR_BOUNDS } from '../../factories/coordinates';
+import { createSolidPng } from '../../factories/radar';
 import { createSubscription } from '../../factories/subscription';
 import { createReading, createRegions, NOON_MS } from '../../factories/weather';
+import { createTestDatabase } from '../../server/testDatabase';
 import { writeRecording } from '../writeRecording';
 
 async function replayFiles(files: Parameters<typeof writeRecording>[0]) {
-  const database = await createTemporaryDatabase();
-  onTestFinished(database.drop);
   const recording = loadRecording(writeRecording(files));
   return replayAlerts({
     recording,
     subscriptions: [createSubscription({ hotspotAlert: true })],
-    databaseUrl: database.url,
+    databaseUrl: await createTestDatabase(),
   });
 }
 
-function createUniformImage(background: string) {
-  return sharp({ create: { width: 8, height: 8, channels: 4, background } })
-    .png()
-    .toBuffer();
-}
-
 test('alerts on a radar frame at the last time of the recording', async () => {
-  const bounds = [1.156, 103.565, 1.475, 104.13];
-
   const pushes = await replayFiles({
-    'dry.png': await createUniformImage('transparent'),
-    'rain.png': await createUniformImage('#FFFF00'),
+    'dry.png': await createSolidPng('transparent', 8),
+    'rain.png': await createSolidPng('#FFFF00', 8),
     'radar.json': [
-      { time: '2027-01-18T12:00:00+08:00', file: 'dry.png', bounds },
-      { time: '2027-01-18T12:10:00+08:00', file: 'rain.png', bounds },
+      { time: '2027-01-18T12:00:00+08:00', file: 'dry.png', bounds: RADAR_BOUNDS },
+      { time: '2027-01-18T12:10:00+08:00', file: 'rain.png', bounds: RADAR_BOUNDS },
     ],
   });
 

@@ -13,6 +13,12 @@ async function chooseNationalDay() {
   await pressControl(/Monday 9 August 2027/, 'radio');
 }
 
+async function openUncachedDateOffline() {
+  await launchApp('/sun');
+  await changePhone(() => phone.setConnected(false));
+  await pressControl(/^Earliest sunrise/);
+}
+
 function getSelectedDateLabel() {
   return screen.getByRole('radio', { checked: true }).props.accessibilityLabel;
 }
@@ -72,11 +78,14 @@ test.each([
   expect(screen.queryByText('Retry')).toBeNull();
 });
 
-test('an uncached date says that it needs a connection, and loads on reconnection', async () => {
-  await launchApp('/sun');
-  await changePhone(() => phone.setConnected(false));
-  await pressControl(/^Earliest sunrise/);
+test('an uncached date says that it needs a connection', async () => {
+  await openUncachedDateOffline();
+
   expect(screen.getByText('Connect to load the sun, moon and tides for Tue 2 Nov.')).toBeOnTheScreen();
+});
+
+test('an uncached date loads on reconnection', async () => {
+  await openUncachedDateOffline();
 
   await changePhone(() => phone.setConnected(true));
 

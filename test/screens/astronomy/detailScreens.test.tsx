@@ -2,16 +2,21 @@ import { screen } from '@testing-library/react-native';
 import { launchApp, pressControl } from '../support/launchApp';
 import { readGroup } from './readGroup';
 
-test('Sun shows the light, the bearings and the extremes of the year', async () => {
+test.each([
+  ['Day length', 'Day length 2 s longer than the day before 12 h 4 min'],
+  ['First light', 'First light 06:51'],
+  ['Rises', 'Rises 111° ESE'],
+  ['Sets', 'Sets 250° WSW'],
+  ['Latest sunset', 'Latest sunset Sat 13 Feb 19:21'],
+])('Sun shows "%s"', async (label, expectedText) => {
   await launchApp('/sun');
 
-  expect(['Day length', 'First light', 'Rises', 'Sets', 'Latest sunset'].map(readGroup)).toEqual([
-    'Day length 2 s longer than the day before 12 h 4 min',
-    'First light 06:51',
-    'Rises 111° ESE',
-    'Sets 250° WSW',
-    'Latest sunset Sat 13 Feb 19:21',
-  ]);
+  expect(readGroup(label)).toBe(expectedText);
+});
+
+test('Sun lists the periods of light', async () => {
+  await launchApp('/sun');
+
   expect(screen.getAllByLabelText(/, morning /).map(({ props }) => props['aria-label'])).toEqual([
     'Golden hour, morning 07:00–07:43, evening 18:47–19:30',
     'Blue hour, morning 06:51–07:00, evening 19:30–19:39',
@@ -21,15 +26,20 @@ test('Sun shows the light, the bearings and the extremes of the year', async () 
   ]);
 });
 
-test('Moon shows its figures and the next four phases', async () => {
+test('Moon shows its figures', async () => {
   await launchApp('/moon');
 
-  expect(
-    ['Age', 'Distance', 'Moonrise', 'Full Moon', 'Last Quarter', 'New Moon', 'First Quarter'].map(readGroup),
-  ).toEqual([
+  expect(['Age', 'Distance', 'Moonrise'].map(readGroup)).toEqual([
     'Age 10.3 days',
     'Distance 369,020 km',
     'Moonrise 14:55 ENE',
+  ]);
+});
+
+test('Moon lists the next four phases', async () => {
+  await launchApp('/moon');
+
+  expect(['Full Moon', 'Last Quarter', 'New Moon', 'First Quarter'].map(readGroup)).toEqual([
     'Full Moon Fri 22 Jan, 20:18 In 4 days',
     'Last Quarter Fri 29 Jan, 18:56 In 11 days',
     'New Moon Sat 6 Feb, 23:57 In 19 days',
@@ -56,13 +66,16 @@ test('Tides lists 7 dates across the end of a month', async () => {
   );
 });
 
-test('Tides names the stage of the cycle and the next spring tide', async () => {
+test('Tides names the stage of the cycle', async () => {
   await launchApp('/tides');
 
-  expect(['Neap tide', 'Next spring tide'].map(readGroup)).toEqual([
-    'Neap tide A smaller rise and fall',
-    'Next spring tide Sat 23 Jan',
-  ]);
+  expect(readGroup('Neap tide')).toBe('Neap tide A smaller rise and fall');
+});
+
+test('Tides names the next spring tide', async () => {
+  await launchApp('/tides');
+
+  expect(readGroup('Next spring tide')).toBe('Next spring tide Sat 23 Jan');
 });
 
 test('Tides names the following spring tide on the first date of one', async () => {

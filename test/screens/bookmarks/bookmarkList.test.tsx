@@ -7,9 +7,11 @@ import { phone } from '../support/phone';
 
 const EMPTY_MESSAGE = 'No saved places. Long-press the map or tap Add.';
 
-const openList = () => launchApp('/bookmarks', { bookmarks: [{ ...BEDOK_JETTY, name: 'Jetty' }] });
+function openList() {
+  return launchApp('/bookmarks', { bookmarks: [{ ...BEDOK_JETTY, name: 'Jetty' }] });
+}
 
-async function typeNewName(name) {
+async function typeNewName(name: string) {
   await openList();
   await pressControl(/^Jetty/);
   fireEvent.changeText(screen.getByLabelText('Name'), name);

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { Text as SvgText } from 'react-native-svg';
-import { createHourlyEntry } from '../../core/forecast/hourlyEntry';
+import { createHourlyEntry } from '../../factories/weather';
 import { phone } from '../support/phone';
 import { openForecastTab } from './forecastScreen';
 

@@ -5,7 +5,9 @@ import { launchApp, pressControl } from '../support/launchApp';
 import { listFeatures, pressFeature, pressMap } from '../support/nativeMap';
 import { phone } from '../support/phone';
 
-const listMarkers = () => listFeatures('weather-markers').map(({ properties }) => properties);
+function listMarkers() {
+  return listFeatures('weather-markers').map(({ properties }) => properties);
+}
 
 test.each([
   ['PSI', 'North 54'],

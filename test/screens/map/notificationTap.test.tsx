@@ -9,7 +9,9 @@ import { phone } from '../support/phone';
 const JETTY = createBookmark({ ...BEDOK_JETTY, name: 'Jetty', rainAlert: true });
 const JETTY_LINK = createBookmarkDeepLink(JETTY.id);
 
-const tapNotification = (deepLink) => changePhone(() => phone.events.emit('notificationTap', deepLink));
+function tapNotification(deepLink: string) {
+  return changePhone(() => phone.events.emit('notificationTap', deepLink));
+}
 
 beforeEach(() => {
   phone.notificationPermission.status = 'granted';

@@ -5,7 +5,7 @@ import { closeApp, launchApp, pressControl } from '../support/launchApp';
 import { listFeatures, listVisibleRasters } from '../support/nativeMap';
 import { phone } from '../support/phone';
 
-async function relaunchOffline(elapsedMs) {
+async function relaunchOffline(elapsedMs: number) {
   await launchApp();
   await closeApp();
   phone.setConnected(false);

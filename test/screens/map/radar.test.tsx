@@ -1,7 +1,6 @@
 import { screen, within } from '@testing-library/react-native';
 import { MINUTE_MS } from '../../../core/time/durations';
-import { createRadarFrame, NOON_MS } from '../../factories/weather';
-import { createRadarFrames } from '../../fakes/fakeApi';
+import { createRadarFrame, createRadarFrames, NOON_MS } from '../../factories/weather';
 import { advanceTime, changePhone, launchApp, pressControl } from '../support/launchApp';
 import { getMapProps, listVisibleRasters } from '../support/nativeMap';
 import { phone } from '../support/phone';

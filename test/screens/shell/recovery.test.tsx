@@ -6,7 +6,7 @@ import { pressDialogButton } from '../support/dialogs';
 import { launchApp, pressControl } from '../support/launchApp';
 import { phone } from '../support/phone';
 
-test('opens the saved places on Retry after a failed read', async () => {
+test('opens the saved bookmarks on Retry after a failed read', async () => {
   jest.spyOn(phone.services.storage, 'getItem').mockRejectedValueOnce(new Error('Database is locked'));
   await launchApp('/bookmarks', { bookmarks: [{ name: 'Office' }] });
 

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { HOUR_MS } from '../../../core/time/durations';
 import { formatTimestamp } from '../../../core/time/singaporeTime';
 import { LIGHT_COLORS } from '../../../theme/colors';
+import { CHANGI } from '../../factories/coordinates';
 import { createReading, createRegions, NOON_MS } from '../../factories/weather';
 import { readGroup } from '../astronomy/readGroup';
 import { changePhone, launchApp, pressControl } from '../support/launchApp';
@@ -20,13 +21,12 @@ test('shows the current weather', async () => {
   ]);
 });
 
-test('shows the station nearest to the chosen place', async () => {
-  const changi = { lat: 1.3678, lon: 103.9826 };
+test('shows the station nearest to the chosen bookmark', async () => {
   phone.api.routes['/v1/layers/humidity'] = [
     createReading({ layer: 'humidity', value: 78 }),
-    createReading({ layer: 'humidity', value: 91, stationId: 'S24', ...changi }),
+    createReading({ layer: 'humidity', value: 91, stationId: 'S24', ...CHANGI }),
   ];
-  await launchApp('/today', { bookmarks: [{ name: 'Home' }, { name: 'Airport', ...changi }] });
+  await launchApp('/today', { bookmarks: [{ name: 'Home' }, { name: 'Airport', ...CHANGI }] });
 
   await pressControl('Airport', 'radio');
 

@@ -3,8 +3,8 @@ import sharp, { type Sharp } from 'sharp';
 import { expect, test } from 'vitest';
 import { CONDITION_ICON_NAMES, createConditionSvg } from '../../../assets/conditions/conditionDrawings';
 import { CONDITIONS, getConditionIconName } from '../../../core/weather/conditions';
+import { NOON_MS } from '../../factories/weather';
 
-const NOON_MS = Date.parse('2027-01-18T12:00:00+08:00');
 const MIDNIGHT_MS = Date.parse('2027-01-18T00:00:00+08:00');
 
 function openAppImage(fileName: string): Sharp {

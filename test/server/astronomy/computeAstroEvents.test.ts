@@ -45,6 +45,13 @@ test('lists highs of 3.2 m or more', () => {
   ]);
 });
 
+test('includes a high of exactly 3.2 m', () => {
+  expect(computeAstroEvents('2027-08-03').veryHighTides[0]).toMatchObject({
+    time: '2027-08-03T23:45:00+08:00',
+    height: 3.2,
+  });
+});
+
 test('lists no tides after the table ends', () => {
   expect(computeAstroEvents('2037-01-01')).toMatchObject({ veryLowTides: [], veryHighTides: [] });
 });

@@ -1,13 +1,19 @@
+import type { UnknownAction } from '@reduxjs/toolkit';
 import { expect, test } from 'vitest';
 import { MINUTE_MS, SECOND_MS } from '../../../core/time/durations';
 import { createBookmark } from '../../../dev/harness/userDataSeed';
 import { selectSyncStatus, syncRetried } from '../../../state/alerts/alertsSlice';
 import { bookmarkRenamed, rainAlertChanged, selectBookmarks } from '../../../state/bookmarks/bookmarksSlice';
+import type { AppStore } from '../../../state/createAppStore';
 import { settingsChanged } from '../../../state/settings/settingsSlice';
+import type { FakePhone } from '../../fakes/fakePhone';
 import { advanceTime, createPhone, launchStore } from '../launchStore';
 
 const OFFICE = createBookmark({ name: 'Office', lat: 1.284, lon: 103.851 });
-const listSubscribedNames = (phone) => phone.api.subscription?.bookmarks.map(({ name }) => name);
+
+function listSubscribedNames(phone: FakePhone) {
+  return phone.api.subscription?.bookmarks.map(({ name }) => name);
+}
 
 async function launchSubscribedStore() {
   const phone = createPhone({ bookmarks: [{ ...OFFICE, rainAlert: true }, { name: 'Home' }] });
@@ -15,7 +21,7 @@ async function launchSubscribedStore() {
   return { phone, store: await launchStore(phone) };
 }
 
-async function dispatchAction(store, action) {
+async function dispatchAction(store: AppStore, action: UnknownAction) {
   store.dispatch(action);
   await advanceTime();
 }

@@ -3,10 +3,11 @@ import { SINGAPORE_CENTER } from '../../../core/geography/singapore';
 import { selectBookmarks } from '../../../state/bookmarks/bookmarksSlice';
 import { addBookmark, deleteBookmark } from '../../../state/bookmarks/bookmarkThunks';
 import { selectToast } from '../../../state/toast/toastSlice';
+import { JOHOR_BAHRU } from '../../factories/coordinates';
 import { createPhone, launchStore } from '../launchStore';
+import { listBookmarkNames } from '../listBookmarkNames';
 
 const DRAFT = { ...SINGAPORE_CENTER, name: 'Gym', rainAlert: false };
-const listNames = (store) => selectBookmarks(store.getState()).map(({ name }) => name);
 
 test.each([
   [19, 20],
@@ -16,15 +17,15 @@ test.each([
 
   store.dispatch(addBookmark(DRAFT));
 
-  expect(listNames(store)).toHaveLength(expectedCount);
+  expect(listBookmarkNames(store)).toHaveLength(expectedCount);
 });
 
 test('adds no bookmark in Johor Bahru', async () => {
   const store = await launchStore(createPhone());
 
-  store.dispatch(addBookmark({ ...DRAFT, lat: 1.4655, lon: 103.7578 }));
+  store.dispatch(addBookmark({ ...DRAFT, ...JOHOR_BAHRU }));
 
-  expect(listNames(store)).toEqual([]);
+  expect(listBookmarkNames(store)).toEqual([]);
 });
 
 test('restores a deleted bookmark at its index', async () => {
@@ -33,7 +34,7 @@ test('restores a deleted bookmark at its index', async () => {
 
   store.dispatch(selectToast(store.getState()).undoAction);
 
-  expect(listNames(store)).toEqual(['A', 'B', 'C']);
+  expect(listBookmarkNames(store)).toEqual(['A', 'B', 'C']);
 });
 
 test('restores a bookmark once when Undo is pressed twice', async () => {
@@ -44,5 +45,16 @@ test('restores a bookmark once when Undo is pressed twice', async () => {
   store.dispatch(undoAction);
   store.dispatch(undoAction);
 
-  expect(listNames(store)).toEqual(['A']);
+  expect(listBookmarkNames(store)).toEqual(['A']);
+});
+
+test('does not exceed the limit on Undo', async () => {
+  const store = await launchStore(createPhone({ bookmarks: Array(20).fill({}) }));
+  store.dispatch(deleteBookmark(selectBookmarks(store.getState())[0]));
+  const { undoAction } = selectToast(store.getState());
+  store.dispatch(addBookmark(DRAFT));
+
+  store.dispatch(undoAction);
+
+  expect(listBookmarkNames(store)).toHaveLength(20);
 });

@@ -2,16 +2,15 @@ import { expect, test, vi } from 'vitest';
 import { SINGAPORE_CENTER } from '../../../core/geography/singapore';
 import { MINUTE_MS, SECOND_MS } from '../../../core/time/durations';
 import { serializeUserData, USER_DATA_STORAGE_KEY } from '../../../dev/harness/userDataSeed';
-import { selectBookmarks } from '../../../state/bookmarks/bookmarksSlice';
 import { addBookmark } from '../../../state/bookmarks/bookmarkThunks';
 import { createAppStore } from '../../../state/createAppStore';
 import { selectHasSaveFailed } from '../../../state/device/deviceSlice';
 import { selectSettings, settingsChanged } from '../../../state/settings/settingsSlice';
 import { advanceTime, createPhone, launchStore } from '../launchStore';
+import { listBookmarkNames } from '../listBookmarkNames';
 
 const OFFICE = { name: 'Office', rainAlert: true };
 const GYM = { ...SINGAPORE_CENTER, name: 'Gym', rainAlert: false };
-const listNames = (store) => selectBookmarks(store.getState()).map(({ name }) => name);
 
 test('keeps a changed setting across a restart', async () => {
   const phone = createPhone();
@@ -31,7 +30,7 @@ test('waits for storage that takes a minute to answer', async () => {
   const storePromise = createAppStore(phone.services);
   await advanceTime(MINUTE_MS);
 
-  expect(listNames(await storePromise)).toEqual(['Office']);
+  expect(listBookmarkNames(await storePromise)).toEqual(['Office']);
 });
 
 test('opens the saved data on the attempt after a failed read', async () => {
@@ -42,7 +41,7 @@ test('opens the saved data on the attempt after a failed read', async () => {
 
   const store = await launchStore(phone);
 
-  expect(listNames(store)).toEqual(['Office']);
+  expect(listBookmarkNames(store)).toEqual(['Office']);
 });
 
 test.each([
@@ -77,7 +76,7 @@ test('keeps the bookmarks when the weather cache is corrupt', async () => {
 
   const store = await launchStore(phone);
 
-  expect(listNames(store)).toEqual(['Office']);
+  expect(listBookmarkNames(store)).toEqual(['Office']);
 });
 
 test('reports a failed save on a full disk', async () => {
@@ -101,7 +100,7 @@ test('saves an edit made on a full disk once there is space', async () => {
   phone.isDiskFull = false;
   await advanceTime(5 * SECOND_MS);
 
-  expect(listNames(await launchStore(phone))).toEqual(['Office', 'Gym']);
+  expect(listBookmarkNames(await launchStore(phone))).toEqual(['Office', 'Gym']);
 });
 
 test('saves an edit when the app is ended straight after leaving the foreground', async () => {
@@ -111,5 +110,5 @@ test('saves an edit when the app is ended straight after leaving the foreground'
   store.dispatch(addBookmark(GYM));
   phone.setInForeground(false);
 
-  expect(listNames(await launchStore(phone))).toEqual(['Gym']);
+  expect(listBookmarkNames(await launchStore(phone))).toEqual(['Gym']);
 });

@@ -61,13 +61,21 @@ test('writes only its own storage key', async () => {
   expect(setItem.mock.calls.map(([key]) => key)).toEqual(['widgetSources']);
 });
 
-test('leaves unreadable user data as it is, and shows Singapore', async () => {
+test('leaves unreadable user data as it is', async () => {
   const phone = createPhone();
   phone.storageItems.set(USER_DATA_STORAGE_KEY, '{"bookmarks":');
 
   await refreshWidgets(phone.services);
 
   expect(phone.storageItems.get(USER_DATA_STORAGE_KEY)).toBe('{"bookmarks":');
+});
+
+test('shows Singapore when the user data is unreadable', async () => {
+  const phone = createPhone();
+  phone.storageItems.set(USER_DATA_STORAGE_KEY, '{"bookmarks":');
+
+  await refreshWidgets(phone.services);
+
   expect(phone.widget.getContent()?.locationName).toBe('Singapore');
 });
 

@@ -1,6 +1,6 @@
 import { validateStyleMin } from '@maplibre/maplibre-gl-style-spec';
 import { expect, test } from 'vitest';
-import { THEMES } from '../../../theme/themes';
+import { type AppTheme, THEMES } from '../../../theme/themes';
 import { createMapStyle } from '../../../ui/map/basemap/createMapStyle';
 import { createUserMarkerLayers, createWeatherMarkerLayers } from '../../../ui/map/markers/markerLayers';
 import { createRadarOverlayProps } from '../../../ui/map/radar/radarOverlayProps';
@@ -12,7 +12,7 @@ const URLS = {
   glyphsUrl: 'file:///{fontstack}.pbf?{range}',
 };
 
-function createOverlays(theme) {
+function createOverlays(theme: AppTheme) {
   const frame = { ...createRadarFrame(), timeMs: NOON_MS, fileName: 'frame.png' };
   const rasters = createRadarOverlayProps({
     frames: [frame],

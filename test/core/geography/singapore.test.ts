@@ -20,3 +20,7 @@ test.each([
 ])('the territory excludes $name', ({ lat, lon }) => {
   expect(isInSingapore({ lat, lon })).toBe(false);
 });
+
+test('territorial waters west of 103.6° E are outside Singapore', () => {
+  expect(isInSingapore({ lat: 1.22, lon: 103.59 })).toBe(false);
+});
