@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { type Environment, trimEnvironment } from '../core/environment';
 
 // The intersection of Apple's and Android's rules: no hyphen and no underscore.
 const APP_IDENTIFIER_PATTERN = /^[a-z][a-z\d]*(\.[a-z][a-z\d]*)+$/i;
@@ -14,10 +15,8 @@ const buildSettingsSchema = z.object({
 });
 type BuildSettings = z.infer<typeof buildSettingsSchema>;
 
-/** An empty variable counts as unset. */
-export function parseBuildSettings(environment: Record<string, string | undefined>): BuildSettings {
-  const entries = Object.entries(environment).map(([name, value]) => [name, value?.trim() || undefined]);
-  const result = buildSettingsSchema.safeParse(Object.fromEntries(entries));
+export function parseBuildSettings(environment: Environment): BuildSettings {
+  const result = buildSettingsSchema.safeParse(trimEnvironment(environment));
   if (!result.success) {
     throw new Error(`Invalid build settings.\n${z.prettifyError(result.error)}`);
   }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { type Environment, trimEnvironment } from '../core/environment';
 import { formatValidationError } from './formatValidationError';
 
 const httpUrlSchema = z.url({ protocol: /^https?$/, error: 'Expected an http(s) URL' });
@@ -24,12 +25,11 @@ const configSchema = z.object({
     ])
     .default(false),
 });
-export type ServerConfig = z.infer<typeof configSchema>;
+type ServerConfig = z.infer<typeof configSchema>;
 
-/** An empty variable counts as unset. The error omits the values, because a URL may hold a password. */
-export function parseConfig(environment: Record<string, string | undefined>): ServerConfig {
-  const entries = Object.entries(environment).map(([name, value]) => [name, value?.trim() || undefined]);
-  const result = configSchema.safeParse(Object.fromEntries(entries));
+/** The error omits the values, because a URL may hold a password. */
+export function parseConfig(environment: Environment): ServerConfig {
+  const result = configSchema.safeParse(trimEnvironment(environment));
   if (!result.success) {
     throw new Error(`Invalid configuration. ${formatValidationError(result.error)}`);
   }

@@ -1,4 +1,4 @@
-import Fastify, { type FastifyInstance, type FastifyServerOptions, LogController } from 'fastify';
+import fastify, { type FastifyInstance, type FastifyServerOptions, LogController } from 'fastify';
 import type { PushSender } from '../core/alerts/pushGateway';
 import type { Clock } from '../core/time/clock';
 import { MINUTE_MS, SECOND_MS } from '../core/time/durations';
@@ -28,7 +28,7 @@ export interface ServerOptions {
   limits?: Partial<ServerLimits>;
 }
 
-export interface Server {
+interface Server {
   /** Neither ready nor listening, so the entry point can still register plugins. */
   app: FastifyInstance;
   /** Polls every source once. Never rejects. */
@@ -40,7 +40,7 @@ export interface Server {
 }
 
 function createApp({ logger = false, trustProxy = false }: ServerOptions): FastifyInstance {
-  const app = Fastify({
+  const app = fastify({
     logger,
     trustProxy,
     bodyLimit: MAX_REQUEST_BODY_BYTES,

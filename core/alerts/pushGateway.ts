@@ -36,4 +36,5 @@ export interface PushRegistrar {
   updateSubscription(preferences: AlertPreferences): Promise<SubscriptionStatus>;
 }
 
+/** The whole contract. No one process implements both halves. */
 export type PushGateway = PushRegistrar & PushSender;

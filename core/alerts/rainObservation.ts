@@ -1,3 +1,4 @@
+import { roundToDecimals } from '../arithmetic';
 import type { RainState } from '../bookmarks/bookmark';
 import { type Coordinate, findNearestItem, getDistanceKm } from '../geography/coordinate';
 import { MINUTE_MS } from '../time/durations';
@@ -44,7 +45,7 @@ export function selectUsableRainData(
       return [];
     }
     // One tip of a 0.2 mm bucket can be reported as 0.197.
-    return [{ lat, lon, timeMs, rainfallMm: Math.round(value * 10) / 10 }];
+    return [{ lat, lon, timeMs, rainfallMm: roundToDecimals(value, 1) }];
   });
   return { gauges, radar: radar !== undefined && radar.timeMs >= earliestTimeMs ? radar : undefined };
 }

@@ -1,3 +1,4 @@
+import { type Environment, trimEnvironment } from '../../core/environment';
 import { timestampSchema } from '../../core/time/schemas';
 import type { PlaybackOptions } from '../feed/recording/playback';
 import { resolveArgumentPath } from './commandLine';
@@ -16,10 +17,9 @@ function parseRecordingTimeMs(text: string): number {
   return Date.parse(result.data);
 }
 
-/** Returns undefined when `environment` names no recording. A blank variable counts as unset. */
-export function parsePlaybackOptions(environment: NodeJS.Dict<string>): PlaybackOptions | undefined {
-  const directory = environment.FEED_RECORDING_DIRECTORY?.trim();
-  const time = environment.FEED_RECORDING_TIME?.trim();
+/** Returns undefined when `environment` names no recording. */
+export function parsePlaybackOptions(environment: Environment): PlaybackOptions | undefined {
+  const { FEED_RECORDING_DIRECTORY: directory, FEED_RECORDING_TIME: time } = trimEnvironment(environment);
   if (time && !directory) {
     throw new Error(`FEED_RECORDING_TIME is "${time}", but FEED_RECORDING_DIRECTORY is not set`);
   }

@@ -1,6 +1,6 @@
 import type { Queryable } from '../database/createDatabase';
 
-export interface CycleProgress {
+interface CycleProgress {
   runNumber: number;
   /** A run starts with the batch that follows this install key. */
   cursorKey: number;

@@ -14,7 +14,7 @@ export interface PendingPush {
   notification: AlertNotification;
 }
 
-export interface BatchChanges {
+interface BatchChanges {
   changedInstalls: StoredInstall[];
   changedBookmarks: StoredBookmark[];
   pushes: PendingPush[];

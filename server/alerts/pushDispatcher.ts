@@ -9,7 +9,7 @@ import type { PendingPush } from './evaluateBatch';
 export type SendCounts = Record<SendResult, number>;
 
 /** Sends the pushes of one cycle, each at most once, behind a circuit breaker. */
-export interface PushDispatcher {
+interface PushDispatcher {
   sendPushes(pushes: PendingPush[]): Promise<{ unregisteredInstalls: StoredInstall[] }>;
   /** True after `concurrency` consecutive sends found the relay unavailable. Later pushes are dropped. */
   isRelayDown(): boolean;

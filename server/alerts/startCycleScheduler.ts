@@ -16,7 +16,7 @@ interface CycleSchedulerOptions {
   logger: FastifyBaseLogger;
 }
 
-export interface CycleScheduler {
+interface CycleScheduler {
   /** Aborts a running cycle, and waits until its batches in progress are sent. */
   stop(): Promise<void>;
 }

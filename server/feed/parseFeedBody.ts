@@ -5,7 +5,7 @@ import type { FeedFormat } from './feedFormats';
 
 const MAX_CLOCK_SKEW_MS = 5 * MINUTE_MS;
 
-export interface ParsedFeedBody<FeedRecord> {
+interface ParsedFeedBody<FeedRecord> {
   /** The latest valid record of each key. */
   records: FeedRecord[];
   /** The newest observation time, or `nowMs` for forecasts. */

@@ -4,7 +4,7 @@ import { SECOND_MS } from '../../core/time/durations';
 
 const DEFAULT_TIMEOUT_MS = 8 * SECOND_MS;
 
-export interface RelayPushSender extends PushSender {
+interface RelayPushSender extends PushSender {
   close(): Promise<void>;
 }
 

@@ -21,7 +21,7 @@ export interface DecodedRadarFrame extends RadarImage {
   imageName: string;
 }
 
-export interface RadarFrameStore {
+interface RadarFrameStore {
   /** Resolves to the newest frames, oldest first. It skips unreadable images, and rejects if all are. */
   loadFrames(feedFrames: FeedRadarFrame[]): Promise<DecodedRadarFrame[]>;
   findImage(imageName: string): Buffer | undefined;

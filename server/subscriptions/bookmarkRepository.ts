@@ -8,13 +8,13 @@ export interface StoredBookmark extends SubscribedBookmark {
   alertState: RainAlertState;
 }
 
-export type BookmarkRow = Omit<StoredBookmark, 'alertState'> & RainAlertState;
+type BookmarkRow = Omit<StoredBookmark, 'alertState'> & RainAlertState;
 
-export const BOOKMARK_COLUMNS = `
+const BOOKMARK_COLUMNS = `
   install_key AS "installKey", id, name, lat, lon, rain_state AS "rainState", dry_since_ms AS "drySinceMs",
   last_notified_state AS "lastNotifiedState", last_sent_at_ms AS "lastSentAtMs"`;
 
-export function convertBookmarkRow(row: BookmarkRow): StoredBookmark {
+function convertBookmarkRow(row: BookmarkRow): StoredBookmark {
   const { installKey, id, name, lat, lon, rainState, drySinceMs, lastNotifiedState, lastSentAtMs } = row;
   return {
     installKey,

@@ -4,8 +4,7 @@ import type { RootState } from '../rootReducer';
 import { entitlementEvaluated } from './entitlementSlice';
 
 /** `unlisted` means that the app store answered without a product. */
-export type Offer =
-  { status: 'loaded'; product: Product } | { status: 'loading' | 'unlisted' | 'unreachable' };
+type Offer = { status: 'loaded'; product: Product } | { status: 'loading' | 'unlisted' | 'unreachable' };
 
 export type BillingOperation = 'purchase' | 'restore';
 export type BillingOutcome = PurchaseResult['status'] | 'restored' | 'nothingToRestore' | 'unreachable';

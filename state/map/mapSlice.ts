@@ -7,12 +7,10 @@ import type { RootState } from '../rootReducer';
 import { selectSettings, settingsChanged } from '../settings/settingsSlice';
 
 /** What the camera shows while GPS follow is off. `manual` leaves it where the user put it. */
-export type CameraTarget =
-  { type: 'island' } | { type: 'coordinate'; coordinate: Coordinate } | { type: 'manual' };
+type CameraTarget = { type: 'island' } | { type: 'coordinate'; coordinate: Coordinate } | { type: 'manual' };
 
 /** What the callout describes: a marker, or a long-pressed point. */
-export type MapSelection =
-  { type: 'marker'; markerId: string } | { type: 'coordinate'; coordinate: Coordinate };
+type MapSelection = { type: 'marker'; markerId: string } | { type: 'coordinate'; coordinate: Coordinate };
 
 interface MapState {
   /** Null stands for the default layer of the settings. */

@@ -11,7 +11,7 @@ import { Touchable } from './Touchable';
 
 const MAX_CHIP_WIDTH = 220;
 
-export interface ChipOption<Key> {
+interface ChipOption<Key> {
   key: Key;
   label: string;
   icon?: IconGlyph;

@@ -8,7 +8,7 @@ import { SPRING_CONFIG } from '../../theme/motion';
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 const TOUCH_TARGET_STYLE: ViewStyle = { minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE };
 
-export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
+interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   onPress: () => void;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;

@@ -42,7 +42,7 @@ type FontWeight = 'regular' | 'semibold' | 'bold';
 
 /**
  * The `widget` directive compiles this function to a string, which the widget extension evaluates.
- * It can use only its parameters and @expo/ui, so its helpers are nested.
+ * It can use only its parameters and @expo/ui, so the functions that it calls are nested.
  */
 export function WeatherWidget(
   props: WeatherWidgetProps | PlaceholderProps,

@@ -5,10 +5,13 @@ import {
   createRainStartNotification,
   createRainStopNotification,
 } from '../../../core/alerts/notifications';
+import { HOUR_MS } from '../../../core/time/durations';
 import { OFFICE } from '../../factories/subscription';
 import { createRegions, NOON_MS } from '../../factories/weather';
 
 const [REGION] = createRegions();
+const PSI_NOTIFICATION = createPsiNotification(REGION);
+const HOTSPOT_NOTIFICATION = createHotspotNotification({ date: '2027-01-18', region: 'Sumatra', count: 121 });
 
 test.each([
   ['light', 'Light rain as of 11:55.'],
@@ -37,8 +40,19 @@ test.each([
 });
 
 test.each([
-  ['PSI', createPsiNotification(REGION)],
-  ['hotspot', createHotspotNotification({ date: '2027-01-18', region: 'Sumatra', count: 121 })],
+  ['PSI', PSI_NOTIFICATION],
+  ['hotspot', HOTSPOT_NOTIFICATION],
 ])('a %s push opens the PSI layer', (_name, notification) => {
   expect(notification.deepLink).toBe('raintree:///?layer=psi');
+});
+
+test.each([
+  ['PSI', 2, PSI_NOTIFICATION],
+  ['hotspot', 12, HOTSPOT_NOTIFICATION],
+])('a %s push expires after %i hours', (_name, expectedHours, notification) => {
+  expect(notification.timeToLiveMs).toBe(expectedHours * HOUR_MS);
+});
+
+test('PSI and hotspot pushes collapse separately', () => {
+  expect([PSI_NOTIFICATION.collapseKey, HOTSPOT_NOTIFICATION.collapseKey]).toEqual(['psi', 'hotspots']);
 });

@@ -1,6 +1,8 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
+import { JOHOR_BAHRU } from '../../factories/coordinates';
 import { createSubscription, INSTALL_ID, OFFICE } from '../../factories/subscription';
+import { connectClient } from '../testDatabase';
 import { startTestServer, type TestServer } from '../testServer';
 
 const OTHER_SECRET = 'cd'.repeat(32);
@@ -23,6 +25,16 @@ describe('authorization', () => {
     const server = await startTestServer();
 
     expect((await server.app.inject({ method, url })).statusCode).toBe(401);
+  });
+
+  test('only the SHA-256 hash of the secret is stored', async () => {
+    const server = await startTestServer();
+    await server.putSubscription();
+
+    const client = await connectClient(server.databaseUrl);
+    const { rows } = await client.query("SELECT encode(secret_hash, 'hex') AS hash FROM installs");
+
+    expect(rows).toEqual([{ hash: '9a2db2e23f1504cd056606553ac049c5e718e8f9ce9233876df1a7a1821af885' }]);
   });
 
   test('a secret that is not 64 hex characters gets 401', async () => {
@@ -54,7 +66,7 @@ describe('validation', () => {
     ['psiAlert: Invalid input', { psiAlert: 'yes' }],
     ['quiet: Choose different start and end times', { quiet: { start: '22:00', end: '22:00' } }],
     ['quiet.end: Invalid ISO time', { quiet: { start: '22:00', end: '24:00' } }],
-    ['bookmarks.0: Choose a place in Singapore', { bookmarks: [{ ...OFFICE, lat: 1.4655, lon: 103.7578 }] }],
+    ['bookmarks.0: Choose a place in Singapore', { bookmarks: [{ ...OFFICE, ...JOHOR_BAHRU }] }],
     ['bookmarks.0.name: Enter a name', { bookmarks: [{ ...OFFICE, name: '  ' }] }],
     ['bookmarks.0.name: Use 40 characters or fewer', { bookmarks: [{ ...OFFICE, name: 'a'.repeat(41) }] }],
     ['bookmarks.0.name: Remove', { bookmarks: [{ ...OFFICE, name: 'a\u0000b' }] }],
