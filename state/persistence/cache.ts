@@ -3,16 +3,19 @@ import { getStoredState } from 'redux-persist';
 import { z } from 'zod';
 import { astronomyCacheSchema } from '../../core/astronomy/astronomyCache';
 import { coordinateSchema } from '../../core/geography/coordinate';
+import { radarFrameSchema } from '../../core/weather/schemas';
 import { weatherCacheSchema } from '../../core/weather/weatherCache';
 import type { KeyValueStorage } from '../../platform/storage';
 import { astronomySlice } from '../astronomy/astronomySlice';
 import { gpsPositionSlice } from '../location/locationSlice';
+import { radarFramesSlice } from '../radar/radarFramesSlice';
 import { weatherSlice } from '../weather/weatherSlice';
 
 export const CACHE_FORMAT = { key: 'cache', version: 1 };
 
 const storedCacheSchema = z.object({
   weather: weatherCacheSchema,
+  radarFrames: z.array(radarFrameSchema),
   astronomy: astronomyCacheSchema,
   gpsPosition: coordinateSchema.nullable(),
   _persist: z.object({ version: z.literal(CACHE_FORMAT.version), rehydrated: z.boolean() }),
@@ -21,6 +24,7 @@ export type StoredCache = z.infer<typeof storedCacheSchema>;
 
 export const cacheReducer = combineReducers({
   weather: weatherSlice.reducer,
+  radarFrames: radarFramesSlice.reducer,
   astronomy: astronomySlice.reducer,
   gpsPosition: gpsPositionSlice.reducer,
 });

@@ -16,14 +16,10 @@ export const radarFilesSlice = createSlice({
     radarSyncStarted: (state) => ({ ...state, isSyncing: true }),
     radarSyncFinished: (state) => ({ ...state, isSyncing: false }),
     radarFilesListed: (state, action: PayloadAction<string[]>) => ({ ...state, fileNames: action.payload }),
-    radarFileSaved(state, action: PayloadAction<string>) {
-      state.fileNames.push(action.payload);
-    },
   },
 });
 
-export const { radarSyncStarted, radarSyncFinished, radarFilesListed, radarFileSaved } =
-  radarFilesSlice.actions;
+export const { radarSyncStarted, radarSyncFinished, radarFilesListed } = radarFilesSlice.actions;
 
 export const selectIsSyncingRadarFiles = (state: RootState): boolean => state.radarFiles.isSyncing;
 

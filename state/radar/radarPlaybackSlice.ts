@@ -4,6 +4,7 @@ import { appBackgrounded } from '../device/deviceSlice';
 import type { RootState } from '../rootReducer';
 import { showWarning } from '../toast/toastSlice';
 import type { AppThunk } from '../types';
+import { selectIsSyncingRadarFiles } from './radarFilesSlice';
 import { selectRadarFrames, type StoredRadarFrame } from './radarSlots';
 
 const MIN_ANIMATION_FRAME_COUNT = 2;
@@ -21,7 +22,7 @@ export const radarPlaybackSlice = createSlice({
   initialState,
   reducers: {
     animationStopped: () => initialState,
-    animationAdvanced: (_state, action: PayloadAction<number>) => ({
+    animationAdvanced: (_state, action: PayloadAction<number | null>) => ({
       isAnimating: true,
       frameTimeMs: action.payload,
     }),
@@ -37,6 +38,7 @@ export const radarPlaybackSlice = createSlice({
 });
 
 export const { animationStopped, frameScrubbed } = radarPlaybackSlice.actions;
+const { animationAdvanced } = radarPlaybackSlice.actions;
 
 export const selectIsAnimating = (state: RootState): boolean => state.radarPlayback.isAnimating;
 
@@ -45,7 +47,7 @@ export function selectDisplayedFrame(state: RootState): StoredRadarFrame | undef
   return frames.find(({ timeMs }) => timeMs === state.radarPlayback.frameTimeMs) ?? frames.at(-1);
 }
 
-/** Starts or continues the animation with the next frame. The oldest one follows the newest. */
+/** Starts or continues the animation with the next frame. It waits for images that are downloading. */
 export function advanceAnimation(): AppThunk {
   return (dispatch, getState, { clock }) => {
     const frames = selectRadarFrames(getState()).filter(
@@ -53,11 +55,13 @@ export function advanceAnimation(): AppThunk {
     );
     const displayedIndex = frames.findIndex((frame) => frame === selectDisplayedFrame(getState()));
     const nextFrame = frames[(displayedIndex + 1) % frames.length];
-    if (nextFrame === undefined || frames.length < MIN_ANIMATION_FRAME_COUNT) {
+    if (nextFrame !== undefined && frames.length >= MIN_ANIMATION_FRAME_COUNT) {
+      dispatch(animationAdvanced(nextFrame.timeMs));
+    } else if (selectIsSyncingRadarFiles(getState())) {
+      dispatch(animationAdvanced(null));
+    } else {
       dispatch(animationStopped());
       dispatch(showWarning('Radar animation unavailable'));
-      return;
     }
-    dispatch(radarPlaybackSlice.actions.animationAdvanced(nextFrame.timeMs));
   };
 }

@@ -2,8 +2,8 @@ import { createSelector } from '@reduxjs/toolkit';
 import { RADAR_FRAME_INTERVAL_MS, RADAR_SLOT_COUNT } from '../../core/weather/radarScale';
 import type { RadarFrame } from '../../core/weather/schemas';
 import type { RootState } from '../rootReducer';
-import { selectWeather } from '../weather/weatherSlice';
 import { getRadarFileName } from './radarFilesSlice';
+import { selectAcceptedRadarFrames } from './radarFramesSlice';
 
 export interface StoredRadarFrame extends RadarFrame {
   timeMs: number;
@@ -18,8 +18,8 @@ export interface RadarSlot {
 
 /** Selects the six 5-minute slots that end at the newest image on disk, oldest first. Empty without images. */
 export const selectRadarSlots = createSelector(
-  [(state: RootState) => selectWeather(state).radar?.data, (state: RootState) => state.radarFiles.fileNames],
-  (frames = [], fileNames): RadarSlot[] => {
+  [selectAcceptedRadarFrames, (state: RootState) => state.radarFiles.fileNames],
+  (frames, fileNames): RadarSlot[] => {
     const storedFrames = frames
       .map((frame) => ({
         ...frame,

@@ -156,3 +156,22 @@ test('says that the radar is unavailable when its images cannot be downloaded', 
 
   expect(within(screen.getByTestId('radar-panel')).getByText('Data unavailable')).toBeOnTheScreen();
 });
+
+test('keeps animating while the images are still downloading', async () => {
+  const releaseImages = phone.api.holdRoute('/v1/radar/images');
+  await launchApp();
+  await pressControl('Animate', 'switch');
+
+  releaseImages();
+  await advanceTime(600);
+
+  expect(getRadarTitle()).toBe('Radar 11:35');
+});
+
+test('explains a missing shadow when there is no wind', async () => {
+  await launchApp();
+
+  await pressControl('+10 min rain shadow', 'switch');
+
+  expect(screen.getByText('No shadow: the wind is calm or not reported.')).toBeOnTheScreen();
+});

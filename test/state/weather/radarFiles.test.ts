@@ -89,3 +89,14 @@ test('stores no more weather after a week than after one refresh', { timeout: 30
     downloadCount: 2022,
   });
 });
+
+test('keeps the last frames when no image of a newer list can be downloaded', async () => {
+  const phone = createPhone();
+  const store = await launchStore(phone);
+
+  phone.api.routes['/v1/radar'] = createRadarFrames(6, NOON_MS + 40 * MINUTE_MS);
+  phone.api.failRoute('/v1/radar/images');
+  await advanceTime(5 * MINUTE_MS);
+
+  expect(selectRadarFrames(store.getState())).toHaveLength(6);
+});

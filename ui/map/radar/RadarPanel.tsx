@@ -17,7 +17,7 @@ import { useNowMs } from '../../hooks/useNowMs';
 import { DATA_UNAVAILABLE_MESSAGE } from '../../weather/SourceNotices';
 import { useSourceStatus } from '../../weather/useSourceStatus';
 import { RadarLegend } from './RadarLegend';
-import { type RadarSummary, summarizeRadar } from './radarSummary';
+import { describeShadow, type RadarSummary, summarizeRadar } from './radarSummary';
 import { RadarTimeline } from './RadarTimeline';
 
 const UNAVAILABLE_SUMMARY: RadarSummary = { text: DATA_UNAVAILABLE_MESSAGE, isWarning: true };
@@ -109,7 +109,7 @@ export function RadarPanel({ hasTimeline }: { hasTimeline: boolean }): ReactElem
     <Panel testID="radar-panel">
       {isShadowVisible && (
         <Text variant="micro" weight="regular" color="textSecondary" style={{ marginBottom: SPACING.xs }}>
-          Shadow: 10 min at ground wind speed. Storms can be faster.
+          {describeShadow(displayedFrame.motionVector)}
         </Text>
       )}
       <Header

@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '../../../core/time/durations';
+import type { MotionVector } from '../../../core/weather/schemas';
 import type { StoredRadarFrame } from '../../../state/radar/radarSlots';
 
 const DELAYED_AGE_MS = 20 * MINUTE_MS;
@@ -22,4 +23,10 @@ export function summarizeRadar(
   }
   const ageMinutes = Math.floor((nowMs - displayedFrame.timeMs) / MINUTE_MS);
   return { text: ageMinutes < 1 ? 'Just now' : `${ageMinutes} min ago`, isWarning: false };
+}
+
+export function describeShadow({ dx, dy }: MotionVector): string {
+  return dx === 0 && dy === 0
+    ? 'No shadow: the wind is calm or not reported.'
+    : 'Shadow: 10 min at ground wind speed. Storms can be faster.';
 }
