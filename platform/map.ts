@@ -39,6 +39,8 @@ export interface MapViewProps {
   onLongPress?: (coordinate: Coordinate) => void;
   /** The user began to pan or zoom. */
   onGestureStart?: () => void;
+  /** Called for each frame of a move. */
+  onCameraMove?: (camera: MapCamera) => void;
   onCameraIdle: (camera: MapCamera) => void;
   children?: ReactNode;
 }

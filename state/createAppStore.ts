@@ -6,6 +6,7 @@ import { startInterstitials } from './ads/startInterstitials';
 import { startSubscriptionSync } from './alerts/startSubscriptionSync';
 import { api } from './api/api';
 import { startAstronomyPrefetch } from './astronomy/startAstronomyPrefetch';
+import { startNewBookmarkWarnings } from './bookmarks/startNewBookmarkWarnings';
 import { appBackgrounded, appLaunched, saveFailed, saveSucceeded } from './device/deviceSlice';
 import { startDeviceMonitoring } from './device/startDeviceMonitoring';
 import { startPositionRefresh } from './location/locationThunks';
@@ -77,6 +78,7 @@ export async function createAppStore(services: StoreServices, options: StoreOpti
   startRadarFileSync(context);
   startPositionRefresh(context);
   startSubscriptionSync(context);
+  startNewBookmarkWarnings(context);
   startWidgetSync(context);
   startEntitlementChecks(context);
   startInterstitials(context);

@@ -6,8 +6,9 @@ export const MAX_BOOKMARK_COUNT = 20;
 export const MAX_NAME_LENGTH = 40;
 export const BOOKMARK_LIMIT_MESSAGE = `Limit of ${MAX_BOOKMARK_COUNT} places reached`;
 
-const CONTROL_CHARACTER_PATTERN = /\p{Cc}/u;
-const VISIBLE_CHARACTER_PATTERN = /[^\s\p{Cf}]/u;
+const CONTROL_CHARACTER_PATTERN = /[\p{Cc}\p{Zl}\p{Zp}]/u;
+// U+2800 is the blank Braille cell.
+const VISIBLE_CHARACTER_PATTERN = /[^\s\p{Default_Ignorable_Code_Point}\u2800]/u;
 
 /** Counts code points, so that a character outside the Basic Multilingual Plane counts once. */
 export function countCodePoints(text: string): number {

@@ -1,4 +1,5 @@
 import {
+  addNotificationReceivedListener,
   addNotificationResponseReceivedListener,
   addPushTokenListener,
   AndroidImportance,
@@ -70,6 +71,10 @@ export function createNotificationService(): NotificationService {
     },
     addPushTokenListener(listener) {
       const subscription = addPushTokenListener(({ data }) => listener(data));
+      return () => subscription.remove();
+    },
+    addReceiveListener(listener) {
+      const subscription = addNotificationReceivedListener(listener);
       return () => subscription.remove();
     },
     addTapListener(listener) {

@@ -2,7 +2,7 @@ import type { NotificationService } from '../../platform/notifications';
 import { REQUEST_TIMEOUT_MS } from '../api/api';
 import { applyTimeout } from '../async/applyTimeout';
 
-/** Returns a function that resolves to the push token, or to undefined while notifications are blocked. */
+/** Returns a function that resolves to the push token, or to undefined when the request fails or times out. */
 export function createPushTokenProvider(
   notifications: NotificationService,
   onTokenChange: () => void,
@@ -18,9 +18,6 @@ export function createPushTokenProvider(
   });
 
   return async () => {
-    if ((await notifications.getPermission()) !== 'granted') {
-      return undefined;
-    }
     pushToken ??= await applyTimeout(notifications.getPushToken(), REQUEST_TIMEOUT_MS).catch(() => undefined);
     return pushToken;
   };

@@ -1,6 +1,7 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 import { z } from 'zod';
 import type { SubscriptionStatus } from '../../core/alerts/subscription';
+import { isConnectionError } from '../api/api';
 import { createSerialTask } from '../async/createSerialTask';
 import { rainStatesReceived } from '../bookmarks/bookmarksSlice';
 import type { StoreContext } from '../types';
@@ -23,7 +24,6 @@ import {
 import { deleteSubscription, getSubscription } from './subscriptionApi';
 
 const NO_SUBSCRIPTION_KEY = 'none';
-const connectionErrorSchema = z.object({ status: z.enum(['FETCH_ERROR', 'TIMEOUT_ERROR']) });
 const unknownInstallErrorSchema = z.object({ status: z.literal([401, 404]) });
 
 /** Keeps the server's subscription equal to the phone's alert preferences, and reads back the rain states. */
@@ -81,14 +81,17 @@ export function startSubscriptionSync(context: StoreContext): void {
         await removeSubscription();
         return 'synced';
       }
-      const pushToken = await getPushToken();
+      const isPermitted = (await services.notifications.getPermission()) === 'granted';
+      // An existing subscription is kept up to date, so that the server never holds a removed bookmark.
+      const shouldUpdate = isPermitted || (await readInstallCredentials(services)) !== undefined;
+      const pushToken = shouldUpdate ? await getPushToken() : undefined;
       if (pushToken === undefined) {
         return 'blocked';
       }
       await updateSubscription(pushToken);
-      return 'synced';
+      return isPermitted ? 'synced' : 'blocked';
     } catch (error) {
-      return connectionErrorSchema.safeParse(error).success ? 'unreachable' : 'refused';
+      return isConnectionError(error) ? 'unreachable' : 'refused';
     }
   }
 

@@ -23,6 +23,13 @@ const sendRequest: BaseQueryFn<string | FetchArgs, unknown, FetchBaseQueryError>
   return baseQuery(request, queryApi, options);
 };
 
+const connectionErrorSchema = z.object({ status: z.enum(['FETCH_ERROR', 'TIMEOUT_ERROR']) });
+
+/** Returns whether the request that failed with `error` got no response. */
+export function isConnectionError(error: unknown): boolean {
+  return connectionErrorSchema.safeParse(error).success;
+}
+
 export function createInvalidResponseError({ message }: { message: string }): FetchBaseQueryError {
   return { status: 'CUSTOM_ERROR', error: `Invalid response: ${message}` };
 }

@@ -1,4 +1,5 @@
 import { WEATHER_SOURCE_KEYS, type WeatherSourceKey } from '../../core/weather/weatherCache';
+import { isConnectionError } from '../api/api';
 import { selectIsConnected } from '../device/deviceSlice';
 import type { RootState } from '../rootReducer';
 import { getWeatherSource } from './weatherApi';
@@ -20,9 +21,13 @@ export function selectSourceStatus(state: RootState, sourceKeys: readonly Weathe
   const isConnected = selectIsConnected(state);
   const sources = sourceKeys.map((key) => {
     const request = REQUEST_SELECTORS.get(key)?.(state);
+    const isPending = request?.isLoading ?? false;
+    // A pending request keeps the previous error, which no longer applies once the connection is back.
+    const isReconnecting =
+      isConnected && isPending && request?.error !== undefined && isConnectionError(request.error);
     return {
-      isPending: request?.isLoading,
-      hasFailed: request?.error !== undefined,
+      isPending,
+      hasFailed: request?.error !== undefined && !isReconnecting,
       entry: selectWeather(state)[key],
     };
   });

@@ -15,7 +15,7 @@ import { refreshRequested } from './weatherSlice';
 const REFRESH_INTERVAL_MS = 5 * MINUTE_MS;
 
 /** Refreshes at launch, on foreground and on reconnection, then at intervals until the app is backgrounded. */
-export function startWeatherRefresh({ dispatch, getState, startListening }: StoreContext): void {
+export function startWeatherRefresh({ services, dispatch, getState, startListening }: StoreContext): void {
   startListening({
     actionCreator: refreshRequested,
     effect: createSerialTask(() => dispatch(fetchWeather())),
@@ -31,4 +31,7 @@ export function startWeatherRefresh({ dispatch, getState, startListening }: Stor
       }
     },
   });
+
+  // A push is newer than what the screen shows.
+  services.notifications.addReceiveListener(() => dispatch(refreshRequested()));
 }

@@ -83,6 +83,7 @@ export class FakePhone {
         return this.pushToken;
       },
       addPushTokenListener: (listener) => this.addListener('pushToken', listener),
+      addReceiveListener: (listener) => this.addListener('notification', listener),
       addTapListener: (listener) => this.addListener('notificationTap', listener),
     },
   };

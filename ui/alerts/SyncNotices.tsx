@@ -5,6 +5,11 @@ import type { ReactElement } from 'react';
 import { styled } from 'styled-components/native';
 import { useServices } from '../../platform/ServicesContext';
 import { selectSyncStatus, syncRetried } from '../../state/alerts/alertsSlice';
+import {
+  isSyncFailure,
+  SAVE_FAILURE_MESSAGE,
+  SYNC_FAILURE_MESSAGES,
+} from '../../state/alerts/failureMessages';
 import { selectHasSaveFailed } from '../../state/device/deviceSlice';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { SPACING } from '../../theme/metrics';
@@ -21,36 +26,41 @@ const Container = styled.View`
  */
 export function SyncNotices(): ReactElement | null {
   const dispatch = useAppDispatch();
-  const { openSystemSettings } = useServices();
+  const { notifications, openSystemSettings } = useServices();
   const syncStatus = useAppSelector(selectSyncStatus);
   const hasSaveFailed = useAppSelector(selectHasSaveFailed);
 
-  if (!hasSaveFailed && (syncStatus === 'synced' || syncStatus === 'pending')) {
+  // Alerts restored from a backup have never asked, so the system settings have no switch for them yet.
+  async function unblockNotifications(): Promise<void> {
+    if ((await notifications.getPermission()) === 'undetermined') {
+      await notifications.requestPermission();
+      dispatch(syncRetried());
+    } else {
+      openSystemSettings();
+    }
+  }
+
+  if (!hasSaveFailed && !isSyncFailure(syncStatus)) {
     return null;
   }
   return (
     <Container>
-      {hasSaveFailed && (
-        <Notice
-          icon={WarningCircleIcon}
-          message="Changes aren't saved yet. Free some storage on your phone."
-        />
-      )}
+      {hasSaveFailed && <Notice icon={WarningCircleIcon} message={SAVE_FAILURE_MESSAGE} />}
       {syncStatus === 'blocked' && (
         <ActionNotice
           icon={BellSlashIcon}
-          message="Notifications blocked — open system settings"
+          message={SYNC_FAILURE_MESSAGES.blocked}
           actionLabel="Open"
-          onPress={openSystemSettings}
+          onPress={unblockNotifications}
         />
       )}
       {syncStatus === 'unreachable' && (
-        <Notice icon={CloudSlashIcon} message="Alerts will update when you're back online" />
+        <Notice icon={CloudSlashIcon} message={SYNC_FAILURE_MESSAGES.unreachable} />
       )}
       {syncStatus === 'refused' && (
         <ActionNotice
           icon={WarningCircleIcon}
-          message="Alerts couldn't be updated"
+          message={SYNC_FAILURE_MESSAGES.refused}
           actionLabel="Retry"
           onPress={() => dispatch(syncRetried())}
         />

@@ -15,7 +15,7 @@ import { Column, Row } from '../components/Flex';
 import { IconButton } from '../components/IconButton';
 import { Basemap } from '../map/basemap/Basemap';
 import { MapAttribution } from '../map/basemap/MapAttribution';
-import { CAMERA_MOVE_DURATION_MS, NEIGHBORHOOD_ZOOM } from '../map/camera/cameraGeometry';
+import { NEIGHBORHOOD_ZOOM } from '../map/camera/cameraGeometry';
 
 const PIN_WIDTH = 32;
 const PIN_HEIGHT = 42;
@@ -48,7 +48,9 @@ export function PickerMap({ initialCamera, onCoordinateChange }: PickerMapProps)
   async function moveToGpsPosition(): Promise<void> {
     const position = await dispatch(requestPosition());
     if (position !== null) {
-      setCameraCommand({ center: position, zoom: NEIGHBORHOOD_ZOOM, durationMs: CAMERA_MOVE_DURATION_MS });
+      // A jump, so that Save can never catch the pin on its way.
+      setCameraCommand({ center: position, zoom: NEIGHBORHOOD_ZOOM, durationMs: 0 });
+      onCoordinateChange(position);
     }
   }
 
@@ -57,6 +59,7 @@ export function PickerMap({ initialCamera, onCoordinateChange }: PickerMapProps)
       <Basemap
         initialCamera={initialCamera}
         cameraCommand={cameraCommand}
+        onCameraMove={({ center }) => onCoordinateChange(center)}
         onCameraIdle={({ center }) => onCoordinateChange(center)}
       />
       <Column

@@ -1,9 +1,14 @@
-import { Map as MapLibreMap, type MapLayerMouseEvent, type MapRef } from '@vis.gl/react-maplibre';
+import {
+  Map as MapLibreMap,
+  type MapLayerMouseEvent,
+  type MapRef,
+  type ViewState,
+} from '@vis.gl/react-maplibre';
 import { Asset } from 'expo-asset';
 import * as mapLibre from 'maplibre-gl';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { convertToLonLat } from '../../../platform/lonLat';
-import type { MapViewProps } from '../../../platform/map';
+import type { MapCamera, MapViewProps } from '../../../platform/map';
 
 /** The native map hit-tests a 44-point square. */
 const HIT_RADIUS = 22;
@@ -25,6 +30,10 @@ function getPressedFeatureIds({ target: map, point: { x, y } }: MapLayerMouseEve
     [x + HIT_RADIUS, y + HIT_RADIUS],
   ]);
   return features.flatMap(({ properties }) => properties.id ?? []);
+}
+
+function getCamera({ latitude, longitude, zoom }: ViewState): MapCamera {
+  return { center: { lat: latitude, lon: longitude }, zoom };
 }
 
 export function PreviewMapView(props: MapViewProps): ReactElement {
@@ -94,9 +103,8 @@ export function PreviewMapView(props: MapViewProps): ReactElement {
       onTouchEnd={cancelLongPressTimer}
       onDragStart={cancelLongPressTimer}
       onMoveStart={({ originalEvent }) => originalEvent && onGestureStart?.()}
-      onMoveEnd={({ viewState }) =>
-        onCameraIdle({ center: { lat: viewState.latitude, lon: viewState.longitude }, zoom: viewState.zoom })
-      }
+      onMove={({ viewState }) => props.onCameraMove?.(getCamera(viewState))}
+      onMoveEnd={({ viewState }) => onCameraIdle(getCamera(viewState))}
     >
       {isLoaded && props.children}
     </MapLibreMap>

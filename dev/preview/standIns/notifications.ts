@@ -8,7 +8,9 @@ const PUSH_TOKEN = 'dev-preview';
 
 export function createNotificationService(apiUrl: string): NotificationService {
   const tapListeners = new Set<(deepLink: string) => void>();
+  const receiveListeners = new Set<() => void>();
   subscribeToDevPushes(apiUrl, PUSH_TOKEN, ({ title, body, deepLink }) => {
+    receiveListeners.forEach((listener) => listener());
     showSystemBanner(title, body, () => tapListeners.forEach((listener) => listener(deepLink)));
   });
 
@@ -17,6 +19,10 @@ export function createNotificationService(apiUrl: string): NotificationService {
     devicePlatform: 'ios',
     getPushToken: async () => PUSH_TOKEN,
     addPushTokenListener: () => () => undefined,
+    addReceiveListener(listener) {
+      receiveListeners.add(listener);
+      return () => receiveListeners.delete(listener);
+    },
     addTapListener(listener) {
       const { launchDeepLink } = getPreviewDevice();
       if (launchDeepLink !== null) {

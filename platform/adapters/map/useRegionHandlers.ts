@@ -25,12 +25,13 @@ function exceedsGestureThreshold(from: MapCamera, to: MapCamera): boolean {
 }
 
 /**
- * Derives `onGestureStart` and `onCameraIdle` from the native region events. Android reports a tap or a
+ * Derives the gesture and camera callbacks from the native region events. Android reports a tap or a
  * long press as a pan (maplibre-native #2792), so a gesture counts only once it has moved the camera.
  */
 export function useRegionHandlers({
   initialCamera,
   onGestureStart,
+  onCameraMove,
   onCameraIdle,
 }: MapViewProps): RegionHandlers {
   // Null from `onGestureStart` until the camera is idle again.
@@ -47,6 +48,11 @@ export function useRegionHandlers({
     }
   }
 
+  function handleRegionIsChanging(event: RegionEvent): void {
+    detectGesture(event);
+    onCameraMove?.(getCamera(event));
+  }
+
   function handleRegionDidChange(event: RegionEvent): void {
     detectGesture(event);
     // A move under the threshold keeps the reference, so that such moves accumulate.
@@ -58,7 +64,7 @@ export function useRegionHandlers({
 
   return {
     onRegionWillChange: detectGesture,
-    onRegionIsChanging: detectGesture,
+    onRegionIsChanging: handleRegionIsChanging,
     onRegionDidChange: handleRegionDidChange,
   };
 }

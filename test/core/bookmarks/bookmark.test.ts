@@ -16,6 +16,7 @@ test.each([
   ['', 'Enter a name for this place'],
   ['   ', 'Enter a name for this place'],
   ['\u200b', 'Enter a name for this place'],
+  ['\u3164\u2800', 'Enter a name for this place'],
   ['a'.repeat(41), 'Use 40 characters or fewer'],
   ['Block\t12', 'Remove tabs and line breaks from the name'],
 ])('refuses the name %j with "%s"', (name, expectedMessage) => {

@@ -3,8 +3,8 @@ import { AccessibilityInfo } from 'react-native';
 import { SINGAPORE_CENTER } from '../../../core/geography/singapore';
 import { BEDOK_JETTY, JOHOR_BAHRU } from '../../factories/coordinates';
 import { pressDialogButton } from '../support/dialogs';
-import { closeApp, isSwitchOn, launchApp, pressControl, setSwitch } from '../support/launchApp';
-import { listFeatures, longPressMap, panMapTo } from '../support/nativeMap';
+import { advanceTime, closeApp, isSwitchOn, launchApp, pressControl, setSwitch } from '../support/launchApp';
+import { dragMapTo, listFeatures, longPressMap, panMapTo } from '../support/nativeMap';
 import { phone } from '../support/phone';
 
 const FULL_LIST = Array(20).fill({});
@@ -140,3 +140,31 @@ test.each([
     expect(screen.queryByDisplayValue('Offi') !== null).toBe(expectedIsOpen);
   },
 );
+
+test('saves the point under the pin while the map is still moving', async () => {
+  await launchApp('/bookmarks/new');
+
+  await dragMapTo(BEDOK_JETTY);
+  await saveAs('Jetty');
+
+  expect(listPinCoordinates()).toEqual([[103.9418, 1.3063]]);
+});
+
+test('warns on the map when a new bookmark cannot be stored', async () => {
+  phone.isDiskFull = true;
+
+  await saveLongPressedPoint(BEDOK_JETTY, 'Jetty');
+  await advanceTime();
+
+  expect(screen.getByText(/Changes aren't saved yet/)).toBeOnTheScreen();
+});
+
+test("warns on the map when a new bookmark's alert is blocked", async () => {
+  phone.notificationPermission.answer = 'denied';
+  await launchApp('/bookmarks/new');
+
+  await setSwitch('Rain alert', true);
+  await saveAs('Office');
+
+  expect(screen.getByText('Notifications blocked — open system settings')).toBeOnTheScreen();
+});

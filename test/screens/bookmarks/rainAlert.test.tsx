@@ -121,3 +121,20 @@ test('says when quiet hours end', async () => {
 
   expect(screen.getByText('Quiet until 07:00')).toBeOnTheScreen();
 });
+
+test('updates the rain state when a push arrives', async () => {
+  await turnOnRainAlert();
+  phone.api.rainState = 'raining';
+
+  await changePhone(() => phone.events.emit('notification'));
+
+  expect(screen.getByText('Raining')).toBeOnTheScreen();
+});
+
+test('asks for permission from the blocked notice when it has never been asked', async () => {
+  await launchApp('/bookmarks', { bookmarks: [{ rainAlert: true }] });
+
+  await pressControl(BLOCKED_MESSAGE);
+
+  expect(phone.api.subscription.bookmarks).toHaveLength(1);
+});

@@ -30,3 +30,6 @@ export const clearLastNotificationResponse = () => (phone.launchDeepLink = null)
 export const addNotificationResponseReceivedListener = (listener) => ({
   remove: phone.addListener('notificationTap', (deepLink) => listener(createResponse(deepLink))),
 });
+export const addNotificationReceivedListener = (listener) => ({
+  remove: phone.addListener('notification', listener),
+});

@@ -194,3 +194,22 @@ test('notices on foreground that permission was revoked', async () => {
 
   expect(selectSyncStatus(store.getState())).toBe('blocked');
 });
+
+test('keeps an existing subscription up to date while notifications are blocked', async () => {
+  const { phone, store } = await launchSubscribedStore();
+  phone.notificationPermission.status = 'denied';
+
+  await dispatchAction(store, bookmarkRenamed({ id: OFFICE.id, name: 'Work' }));
+
+  expect(listSubscribedNames(phone)).toEqual(['Work']);
+});
+
+test('creates no subscription when permission is denied', async () => {
+  const phone = createPhone({ bookmarks: [OFFICE] });
+  phone.notificationPermission.answer = 'denied';
+  const store = await launchStore(phone);
+
+  await dispatchAction(store, rainAlertChanged({ id: OFFICE.id, rainAlert: true }));
+
+  expect(phone.api.subscription).toBeUndefined();
+});

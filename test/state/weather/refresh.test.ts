@@ -126,3 +126,18 @@ test('ends with the newer reading when a slow response arrives after another ref
 
   expect(getTemperature(store)).toBe(25);
 });
+
+test('does not call a source unavailable while it reloads after a reconnection', async () => {
+  const phone = createPhone();
+  phone.setConnected(false);
+  const store = await launchStore(phone);
+  phone.api.holdRoute(TEMPERATURE_PATH);
+
+  phone.setConnected(true);
+  await advanceTime();
+
+  expect(selectSourceStatus(store.getState(), ['temperature'])).toMatchObject({
+    isLoading: true,
+    isUnavailable: false,
+  });
+});

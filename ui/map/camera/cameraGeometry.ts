@@ -6,7 +6,6 @@ import { getPointsPerDegree } from '../../../platform/mapScale';
 
 export const CAMERA_LIMITS: CameraLimits = { minZoom: 8, maxZoom: 14, maxBounds: [103.1, 0.4, 104.6, 2.3] };
 export const NEIGHBORHOOD_ZOOM = 12;
-export const CAMERA_MOVE_DURATION_MS = 450;
 
 /** The land from Tuas to Pulau Tekong, and from Pulau Semakau to Sembawang, with a margin for markers. */
 const ISLAND_BOUNDS: Bounds = [1.168, 103.59, 1.478, 104.1];

@@ -3,16 +3,11 @@ import { useReducedMotion } from 'react-native-reanimated';
 import type { CameraCommand } from '../../../platform/map';
 import { useAppSelector } from '../../../state/hooks';
 import { selectCameraTarget } from '../../../state/map/mapSlice';
-import {
-  CAMERA_MOVE_DURATION_MS,
-  type FreeArea,
-  getCenteredCamera,
-  getIslandCamera,
-  type Size,
-} from './cameraGeometry';
+import { type FreeArea, getCenteredCamera, getIslandCamera, type Size } from './cameraGeometry';
 
 /** Wide enough to show rain that is about 20 minutes away. */
 const LOCAL_RADAR_ZOOM = 10.8;
+const CAMERA_MOVE_DURATION_MS = 450;
 
 /** Returns where the main map's camera should be, or null while the user controls it or before layout. */
 export function useCameraCommand(
