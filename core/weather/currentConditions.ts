@@ -77,7 +77,11 @@ export function getCurrentConditions(
   nowMs: number,
 ): CurrentConditions {
   function findStationMeasurement(layer: StationLayerKey): StationMeasurement | undefined {
-    const reading = findNearestItem(getVisibleReadings(weather[layer]?.data ?? [], nowMs), coordinate);
+    const readings = getVisibleReadings(weather[layer]?.data ?? [], nowMs);
+    const freshReadings = readings.filter(
+      ({ timestamp }) => getFreshness(Date.parse(timestamp), nowMs) === 'fresh',
+    );
+    const reading = findNearestItem(freshReadings, coordinate) ?? findNearestItem(readings, coordinate);
     return (
       reading && {
         ...createMeasurement(reading.value, reading.timestamp, nowMs),

@@ -1,7 +1,7 @@
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Coordinate } from '../../core/geography/coordinate';
 import { isInSingapore } from '../../core/geography/singapore';
-import { getCurrentLocation, type NamedLocation } from '../../core/location/currentLocation';
+import { getCurrentLocation, ISLAND_LOCATION, type NamedLocation } from '../../core/location/currentLocation';
 import { selectBookmarks } from '../bookmarks/bookmarksSlice';
 import type { RootState } from '../rootReducer';
 
@@ -16,12 +16,12 @@ export const gpsPositionSlice = createSlice({
   },
 });
 
-/** The location chip that Weather Today and Forecast share. */
+/** The location chip that Weather Today and Forecast share. Null stands for the current location. */
 export const selectedLocationSlice = createSlice({
   name: 'selectedLocationId',
   initialState: (): string | null => null,
   reducers: {
-    locationSelected: (_locationId, action: PayloadAction<string>) => action.payload,
+    locationSelected: (_locationId, action: PayloadAction<string | null>) => action.payload,
   },
 });
 
@@ -32,5 +32,11 @@ export const selectGpsPosition = (state: RootState): Coordinate | null => state.
 
 export const selectCurrentLocation = createSelector([selectGpsPosition, selectBookmarks], getCurrentLocation);
 
+/** Selects the locations that can be chosen besides the GPS position. */
+export const selectFixedLocations = createSelector([selectBookmarks], (bookmarks): NamedLocation[] =>
+  bookmarks.length > 0 ? [...bookmarks] : [ISLAND_LOCATION],
+);
+
 export const selectSelectedLocation = (state: RootState): NamedLocation =>
-  selectBookmarks(state).find(({ id }) => id === state.selectedLocationId) ?? selectCurrentLocation(state);
+  selectFixedLocations(state).find(({ id }) => id === state.selectedLocationId) ??
+  selectCurrentLocation(state);

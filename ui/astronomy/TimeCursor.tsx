@@ -1,5 +1,7 @@
 import { createContext, type ReactElement, type ReactNode, use, useState } from 'react';
 import { getSingaporeDate } from '../../core/time/singaporeTime';
+import { selectIsInForeground } from '../../state/device/deviceSlice';
+import { useAppSelector } from '../../state/hooks';
 import { useSelectedDate } from './useSelectedDate';
 
 interface TimeCursor {
@@ -16,7 +18,9 @@ export function TimeCursorProvider({ children }: { children: ReactNode }): React
   const { date, isToday, nowMs } = useSelectedDate();
   const [draggedTimeMs, setDraggedTimeMs] = useState<number>();
   const isDragged = draggedTimeMs !== undefined;
-  if (isDragged && getSingaporeDate(draggedTimeMs) !== date) {
+  const isInForeground = useAppSelector(selectIsInForeground);
+  // A user who returns to the app would take the figures of an old drag for the present ones.
+  if (isDragged && (getSingaporeDate(draggedTimeMs) !== date || !isInForeground)) {
     setDraggedTimeMs(undefined);
   }
   const timeMs = draggedTimeMs ?? (isToday ? nowMs : undefined);

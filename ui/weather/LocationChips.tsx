@@ -1,18 +1,20 @@
 import { NavigationArrowIcon } from 'phosphor-react-native/src/icons/NavigationArrow';
 import type { ReactElement } from 'react';
-import { GPS_LOCATION_ID, GPS_LOCATION_NAME, ISLAND_LOCATION } from '../../core/location/currentLocation';
-import { selectBookmarks } from '../../state/bookmarks/bookmarksSlice';
+import { GPS_LOCATION_ID, GPS_LOCATION_NAME } from '../../core/location/currentLocation';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
-import { locationSelected, selectSelectedLocation } from '../../state/location/locationSlice';
+import {
+  locationSelected,
+  selectFixedLocations,
+  selectSelectedLocation,
+} from '../../state/location/locationSlice';
 import { requestPosition } from '../../state/location/locationThunks';
 import { ChipGroup } from '../components/ChipGroup';
 
 /** Chooses the location that Weather Today and the nowcast are shown for. */
 export function LocationChips(): ReactElement {
   const dispatch = useAppDispatch();
-  const bookmarks = useAppSelector(selectBookmarks);
+  const fixedLocations = useAppSelector(selectFixedLocations);
   const selectedLocation = useAppSelector(selectSelectedLocation);
-  const fixedLocations = bookmarks.length > 0 ? bookmarks : [ISLAND_LOCATION];
   const options = [
     { key: GPS_LOCATION_ID, label: GPS_LOCATION_NAME, icon: NavigationArrowIcon },
     ...fixedLocations.map(({ id, name }) => ({ key: id, label: name })),

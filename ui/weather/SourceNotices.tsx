@@ -1,8 +1,7 @@
 import { CloudSlashIcon } from 'phosphor-react-native/src/icons/CloudSlash';
 import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
 import type { ReactElement } from 'react';
-import { formatDayAndMonth, formatTimeOfDay } from '../../core/time/singaporeTime';
-import { getFreshness } from '../../core/weather/dataAge';
+import { formatDayAndMonth, formatTimeOfDay, getSingaporeDate } from '../../core/time/singaporeTime';
 import type { SourceStatus } from '../../state/weather/sourceStatus';
 import { Notice } from '../components/Notice';
 import { useNowMs } from '../hooks/useNowMs';
@@ -11,9 +10,8 @@ export const DATA_UNAVAILABLE_MESSAGE = 'Data unavailable';
 export const OFFLINE_MESSAGE = "You're offline";
 
 export function OfflineBar({ updatedAtMs }: { updatedAtMs: number }): ReactElement {
-  // After 24 hours a time alone would read as today's.
-  const isExpired = getFreshness(updatedAtMs, useNowMs()) === 'expired';
-  const dateSuffix = isExpired ? `, ${formatDayAndMonth(updatedAtMs)}` : '';
+  const isToday = getSingaporeDate(updatedAtMs) === getSingaporeDate(useNowMs());
+  const dateSuffix = isToday ? '' : `, ${formatDayAndMonth(updatedAtMs)}`;
   return (
     <Notice
       icon={CloudSlashIcon}

@@ -59,3 +59,10 @@ test('omits a UV reading that is over 24 hours old', () => {
 
   expect(getCurrentConditions({ uv }, SINGAPORE_CENTER, NOON_MS + 25 * HOUR_MS).uv).toBeUndefined();
 });
+
+test('prefers a fresh reading to a nearer stale one', () => {
+  const staleReading = createReading({ ...CHANGI, value: 24, timestamp: '2027-01-18T03:00:00+08:00' });
+  const temperature = { data: [createReading({ value: 33 }), staleReading], fetchedAtMs: NOON_MS };
+
+  expect(getCurrentConditions({ temperature }, CHANGI, NOON_MS).temperature.value).toBe(33);
+});

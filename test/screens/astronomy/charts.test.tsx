@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { launchApp, pressControl } from '../support/launchApp';
+import { changePhone, launchApp, pressControl } from '../support/launchApp';
+import { phone } from '../support/phone';
 import { adjustChart, dragChart } from './chartActions';
 import { readGroup } from './readGroup';
 
@@ -66,4 +67,14 @@ test('a screen reader adjusts the time by 30 minutes', async () => {
   expect(screen.getByLabelText('Tide chart')).toHaveAccessibilityValue({
     text: '12:30. 1.0 m and falling. Low tide in 39 min',
   });
+});
+
+test('drops the dragged time when the app leaves the foreground', async () => {
+  await launchApp('/sun');
+  await dragChart('Sun chart', 19);
+
+  await changePhone(() => phone.setInForeground(false));
+  await changePhone(() => phone.setInForeground(true));
+
+  expect(screen.getByText('Sunset in 7 h 17 min')).toBeOnTheScreen();
 });

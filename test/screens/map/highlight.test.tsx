@@ -76,3 +76,21 @@ test('keeps the speaker when the marquee is off', async () => {
 
   expect(screen.getByRole('button', { name: 'Read the weather aloud' })).toBeOnTheScreen();
 });
+
+test('leaves an old figure out of a current sentence', async () => {
+  phone.api.routes['/v1/uv'] = { value: 1, timestamp: '2027-01-18T09:00:00+08:00' };
+
+  await launchApp();
+
+  expect(screen.getByText('29°C, Cloudy, PSI 54')).toBeOnTheScreen();
+});
+
+test("opens Weather Today for the marquee's own location", async () => {
+  await launchApp('/today', { bookmarks: [{ name: 'Home' }, { name: 'Office' }] });
+  await pressControl('Office', 'radio');
+  await pressControl('Back');
+
+  await pressControl(/^Weather Today, Home/);
+
+  expect(screen.getByRole('radio', { name: 'Home' })).toBeChecked();
+});

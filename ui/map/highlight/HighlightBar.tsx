@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { styled } from 'styled-components/native';
 import { getLocationLabel } from '../../../core/location/currentLocation';
 import { createHighlight } from '../../../core/weather/highlight';
-import { useAppSelector } from '../../../state/hooks';
-import { selectCurrentLocation } from '../../../state/location/locationSlice';
+import { useAppDispatch, useAppSelector } from '../../../state/hooks';
+import { locationSelected, selectCurrentLocation } from '../../../state/location/locationSlice';
 import { selectSettings } from '../../../state/settings/settingsSlice';
 import { RADII, SPACING } from '../../../theme/metrics';
 import { Badge } from '../../components/Badge';
@@ -13,6 +13,7 @@ import { FloatingSurface } from '../../components/FloatingSurface';
 import { Skeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useNowMs } from '../../hooks/useNowMs';
 import { ConditionIcon } from '../../weather/ConditionIcon';
 import { StaleScope } from '../../weather/StaleScope';
 import { useCurrentConditions } from '../../weather/useCurrentConditions';
@@ -42,18 +43,25 @@ const TodayLink = styled(Touchable)<{ $hasSpeaker: boolean }>`
 
 /** The marquee and the speaker, which show and read the same sentence. Settings can hide either. */
 export function HighlightBar(): ReactElement | null {
+  const dispatch = useAppDispatch();
   const { marquee: hasMarquee, tts: hasSpeaker } = useAppSelector(selectSettings);
   const location = useAppSelector(selectCurrentLocation);
   const conditions = useCurrentConditions(location);
+  const nowMs = useNowMs();
   const { isLoading } = useSourceStatus('temperature', 'nowcast', 'regions', 'uv');
 
   if (!hasMarquee && !hasSpeaker) {
     return null;
   }
-  const highlight = createHighlight(conditions);
+  const highlight = createHighlight(conditions, nowMs);
   const text = highlight?.text ?? NO_HIGHLIGHT_TEXT;
   const locationLabel = getLocationLabel(location, conditions.nowcast?.area);
   const placeholder = isLoading ? <Skeleton height={SPACING.lg} /> : <Text variant="caption">{text}</Text>;
+
+  function openWeatherToday(): void {
+    dispatch(locationSelected(null));
+    router.navigate('/today');
+  }
 
   return (
     <Bar $hasMarquee={hasMarquee}>
@@ -61,7 +69,7 @@ export function HighlightBar(): ReactElement | null {
         <TodayLink
           aria-label={`Weather Today, ${locationLabel}: ${text}`}
           $hasSpeaker={hasSpeaker}
-          onPress={() => router.navigate('/today')}
+          onPress={openWeatherToday}
         >
           <StaleScope isStale={highlight?.isStale}>
             <ConditionIcon name={conditions.nowcast?.iconName ?? 'unknown'} size={CONDITION_ICON_SIZE} />

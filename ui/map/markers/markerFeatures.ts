@@ -20,7 +20,8 @@ export function createMarkerFeatures(
         label: marker.label ?? '',
         secondaryLabel: marker.secondaryLabel ?? '',
         color: colors[marker.isStale ? 'textSecondary' : (marker.color ?? 'textHeading')],
-        opacity: marker.isStale ? STALE_OPACITY : 1,
+        // Hourly PSI is often just stale, and its small text needs an opaque card.
+        opacity: marker.isStale && marker.kind !== 'region' ? STALE_OPACITY : 1,
         rotationDegrees: marker.rotationDegrees ?? 0,
         sortKey: -(marker.priority ?? 0),
       };
