@@ -4,8 +4,8 @@ import { RADAR_COLOR_STOPS } from '../../core/weather/radarScale';
 import { transformLevelGrid } from './transformLevelGrid';
 
 /** The longer side of the image. It is a trade-off between smooth contours and the size of a refresh. */
-const IMAGE_SIZE_PIXELS = 868;
-const BLUR_SIGMA_PIXELS = 2.4;
+const IMAGE_SIZE_PIXELS = 760;
+const BLUR_SIGMA_PIXELS = 2.1;
 /** Levels are multiplied to fill a byte, so that interpolation keeps fractions of a level. */
 const STEPS_PER_LEVEL = 7;
 const TRANSPARENT_RGBA = 0;
