@@ -6,7 +6,7 @@ import type { Drawing } from './drawing';
 export const COLOR_SCHEMES = ['light', 'dark'] as const;
 
 const COLORS = {
-  light: { halo: '#FFFFFF', arrow: '#0E6B93', pin: '#0E6B93', surface: '#FDFBF7', shadow: '#0C2547' },
+  light: { halo: '#4F6885', arrow: '#0E6B93', pin: '#0E6B93', surface: '#FDFBF7', shadow: '#0C2547' },
   dark: { halo: '#0A1936', arrow: '#8FDCF5', pin: '#147CAB', surface: '#1B3258', shadow: '#000000' },
 };
 const WARNING_CARD_COLOR = '#F7C948';
@@ -14,6 +14,7 @@ const DANGER_CARD_COLOR = '#C43F3B';
 
 /** The halo is the icon's alpha, blurred and then thresholded, because feMorphology gives square corners. */
 function drawCondition(iconName: ConditionIconName, colorScheme: ColorScheme): Drawing {
+  // The halo is dark in both schemes, so both use the drawing with light clouds.
   const { halo, shadow } = COLORS[colorScheme];
   const content = `
     <filter id="halo" filterUnits="userSpaceOnUse" x="0" y="0" width="28" height="28" color-interpolation-filters="sRGB">
@@ -27,7 +28,7 @@ function drawCondition(iconName: ConditionIconName, colorScheme: ColorScheme): D
       <feMerge><feMergeNode in="shadow"/><feMergeNode in="halo"/><feMergeNode in="SourceGraphic"/></feMerge>
     </filter>
     <g filter="url(#halo)">
-      <svg x="1.5" y="1.5" width="25" height="25">${createConditionSvg(iconName, colorScheme)}</svg>
+      <svg x="1.5" y="1.5" width="25" height="25">${createConditionSvg(iconName, 'dark')}</svg>
     </g>`;
   return { width: 28, height: 28, content };
 }

@@ -5,7 +5,7 @@ import { TILESET_COVERAGE } from '../tiles/tileset';
 import type { Label } from './label';
 
 const RANKED_TOWNS = [
-  { rank: 1, names: ['Batam', 'Batu Pahat', 'Johor Bahru', 'Kota Tinggi', 'Mersing'] },
+  { rank: 1, names: ['Batam', 'Batu Pahat', 'Johor Bahru', 'Mersing'] },
   {
     rank: 2,
     names: [

@@ -31,7 +31,7 @@ const Container = styled(Touchable)`
   align-items: center;
   justify-content: center;
   gap: ${SPACING.xxs}px;
-  padding: 6px ${SPACING.xs}px;
+  padding: 6px;
 `;
 
 export function MapButton({

@@ -95,7 +95,7 @@ export function createWeatherMarkerLayers({ colors }: AppTheme): PointLayer[] {
     createSymbolLayer('nowcast-icons', 'icon', {
       ...IMAGE,
       ...OVERLAP,
-      'icon-size': interpolateByZoom([8.8, 0.68], [11, 1.3]),
+      'icon-size': interpolateByZoom([8.8, 0.74], [11, 1.3]),
     }),
   ]);
   return [...stationLayers, ...REGION_LAYERS];
