@@ -10,7 +10,7 @@ import { positionCleared, positionReceived } from './locationSlice';
 const POSITION_TIMEOUT_MS = 15 * SECOND_MS;
 
 /** `failureMessage` is shown to the user. */
-export type PositionResult = { position: Coordinate } | { position: null; failureMessage: string };
+type PositionResult = { position: Coordinate } | { position: null; failureMessage: string };
 
 /** Gets one GPS fix. `shouldPrompt` is true only in response to a tap. */
 export function updatePosition({

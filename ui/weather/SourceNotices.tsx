@@ -20,7 +20,7 @@ export function OfflineBar({ updatedAtMs }: { updatedAtMs: number }): ReactEleme
   );
 }
 
-export function UnavailableBar(): ReactElement {
+function UnavailableBar(): ReactElement {
   return <Notice icon={WarningCircleIcon} message={DATA_UNAVAILABLE_MESSAGE} />;
 }
 

@@ -1,16 +1,8 @@
-import { Asset } from 'expo-asset';
 import { File } from 'expo-file-system';
 import { BASEMAP_GLYPHS, BASEMAP_TILES } from '../../../assets/basemap/basemapAssets';
+import { getAssetFileUri } from '../../getAssetFileUri';
 import type { BasemapUrls } from '../../map';
 import { ensureCacheDirectory } from '../storage';
-
-async function getAssetFileUri(assetModule: number): Promise<string> {
-  const { localUri, name } = await Asset.fromModule(assetModule).downloadAsync();
-  if (localUri === null) {
-    throw new Error(`Asset "${name}" has no localUri after downloadAsync`);
-  }
-  return localUri;
-}
 
 /** MapLibre Native needs file:// URLs: `pmtiles://asset://` crashes on Android. */
 export async function loadBasemap(): Promise<BasemapUrls> {

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { styled, useTheme } from 'styled-components/native';
+import { clampValue } from '../../../core/arithmetic';
 import { RADII, SPACING } from '../../../theme/metrics';
 import { FADE_DURATION_MS } from '../../../theme/motion';
 import { InverseScope } from '../../components/InverseScope';
@@ -39,8 +40,8 @@ const Pointer = styled.View`
 /** A React Native view, because the map's own text cannot draw every script that a user may type. */
 export function Callout({ anchor, mapSize, children }: CalloutProps): ReactElement {
   const { shadows } = useTheme();
-  const left = Math.min(Math.max(anchor.x - WIDTH / 2, SPACING.sm), mapSize.width - WIDTH - SPACING.sm);
-  const pointerCenterX = Math.min(Math.max(anchor.x - left, RADII.callout), WIDTH - RADII.callout);
+  const left = clampValue(anchor.x - WIDTH / 2, SPACING.sm, mapSize.width - WIDTH - SPACING.sm);
+  const pointerCenterX = clampValue(anchor.x - left, RADII.callout, WIDTH - RADII.callout);
   const isAbove = anchor.y >= MIN_SPACE_ABOVE;
   const bubblePosition = isAbove
     ? { bottom: mapSize.height - anchor.y + ANCHOR_GAP }

@@ -2,7 +2,7 @@ import { formatTimeOfDay } from '../../../core/time/singaporeTime';
 import { type BandScale, findBand, PM25_BANDS, PSI_BANDS } from '../../../core/weather/bands';
 import { getFreshness } from '../../../core/weather/dataAge';
 import { formatInteger } from '../../../core/weather/formatValues';
-import { REGIONS } from '../../../core/weather/regions';
+import { getLayerPsi, REGIONS } from '../../../core/weather/regions';
 import type { RegionIndex } from '../../../core/weather/schemas';
 import { isUnexpired } from '../../../core/weather/visibleRecords';
 import type { Marker, MarkerAppearance } from './marker';
@@ -16,14 +16,9 @@ interface RegionMeasure {
   warningSeverity: number;
 }
 
-/** The PSI layer shows the 1-hour value, or the 24-hour value where there is none. */
-export function getPsiPeriodLabel({ psi1h }: RegionIndex): string {
-  return psi1h === null ? '24-hr' : '1-hr';
-}
-
 /** Returns the period that all of `regions` share, or undefined when they differ. */
 export function findSharedPsiPeriodLabel(regions: RegionIndex[]): string | undefined {
-  const labels = [...new Set(regions.map(getPsiPeriodLabel))];
+  const labels = [...new Set(regions.map((regionIndex) => getLayerPsi(regionIndex).periodLabel))];
   return labels.length === 1 ? labels[0] : undefined;
 }
 
@@ -32,10 +27,10 @@ function getMeasure(layer: 'psi' | 'pm25', regionIndex: RegionIndex): RegionMeas
     const value = regionIndex.pm25_1h;
     return { value, valueText: formatInteger(value, ' µg/m³'), bands: PM25_BANDS, warningSeverity: 1 };
   }
-  const value = regionIndex.psi1h ?? regionIndex.psi24h;
+  const { value, periodLabel } = getLayerPsi(regionIndex);
   return {
     value,
-    valueText: `${getPsiPeriodLabel(regionIndex)} PSI ${formatInteger(value)}`,
+    valueText: `${periodLabel} PSI ${formatInteger(value)}`,
     bands: PSI_BANDS,
     warningSeverity: 2,
   };
@@ -70,7 +65,7 @@ export function createRegionMarkers(layer: 'psi' | 'pm25', regions: RegionIndex[
         kind: 'region',
         ...getCardStyle(isStale ? 0 : band.severity, warningSeverity),
         label: `${name} ${formatInteger(value)}`,
-        secondaryLabel: hasMixedPeriods ? getPsiPeriodLabel(regionIndex) : band.label,
+        secondaryLabel: hasMixedPeriods ? getLayerPsi(regionIndex).periodLabel : band.label,
         timeMs,
         isStale,
         callout: { title: name, value: valueText, detail: `${band.label} · ${formatTimeOfDay(timeMs)}` },
