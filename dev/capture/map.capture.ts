@@ -16,6 +16,11 @@ for (const layerLabel of ['Temperature', 'Rainfall', 'Humidity', 'Visibility', '
   captureScreen(`map-${layerLabel.toLowerCase()}`, (context) => openLayer(context, layerLabel));
 }
 
+captureScreen('map-without-ads', async ({ app }) => {
+  await app.launch('/', { device: { wasLocationRequested: true, hasAdGateways: false } });
+  await app.waitForCache();
+});
+
 captureScreen('map-psi-haze', async (context) => {
   const { feed, pollFeed } = context.backend;
   feed.setRainMode('dry');
