@@ -1,10 +1,11 @@
 import { router } from 'expo-router';
 import { CaretLeftIcon } from 'phosphor-react-native/src/icons/CaretLeft';
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { ScrollView, type ScrollViewProps } from 'react-native';
+import { ScrollView, type ScrollViewProps, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled } from 'styled-components/native';
 import { SPACING } from '../../theme/metrics';
+import { useLayout } from '../hooks/useLayout';
 import { Row } from './Flex';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -28,6 +29,7 @@ const Header = styled(Row)`
 /** A screen on the stack above the map, with a back button and a title. */
 export function Screen({ title, action, children }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const [actionLayout, handleActionLayout] = useLayout();
   return (
     <ScreenBackground style={{ paddingTop: insets.top }}>
       <Header $gap="sm">
@@ -37,8 +39,9 @@ export function Screen({ title, action, children }: ScreenProps): ReactElement {
         <Text variant="title" role="heading" numberOfLines={1}>
           {title}
         </Text>
-        <Row $grow $justify="flex-end">
-          {action}
+        {/* The title is centred unless large text makes the action wider than its half. */}
+        <Row $grow $justify="flex-end" style={{ minWidth: actionLayout?.width }}>
+          <View onLayout={handleActionLayout}>{action}</View>
         </Row>
       </Header>
       {children}

@@ -23,7 +23,7 @@ import { HIGHLIGHT_BAR_HEIGHT, SpeakerButton } from './SpeakerButton';
 
 const NO_HIGHLIGHT_TEXT = 'No current readings';
 const CONDITION_ICON_SIZE = 30;
-const MAX_LOCATION_WIDTH = 96;
+const MAX_LOCATION_WIDTH = 108;
 
 const Bar = styled(FloatingSurface)<{ $hasMarquee: boolean }>`
   flex-direction: row;

@@ -1,5 +1,5 @@
 import { type ReactElement, useEffect } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import Animated, {
   cancelAnimation,
   Easing,
@@ -16,11 +16,13 @@ import { SPACING } from '../../../theme/metrics';
 import { Text } from '../../components/Text';
 import { useIsScreenActive } from '../../hooks/useIsScreenActive';
 import { useLayout } from '../../hooks/useLayout';
+import { EdgeFades, LEADING_FADE_WIDTH } from './EdgeFades';
 
 const POINTS_PER_SECOND = 36;
-const PAUSE_MS = 2 * SECOND_MS;
+const PAUSE_MS = 3 * SECOND_MS;
 
 const Segment = styled.View`
+  padding-left: ${LEADING_FADE_WIDTH}px;
   padding-right: ${SPACING.xxl}px;
 `;
 
@@ -45,22 +47,25 @@ function ScrollingText({ text }: { text: string }): ReactElement {
 
   // The scroll view lets the text take its full width. The second segment makes the loop seamless.
   return (
-    <ScrollView
-      horizontal
-      scrollEnabled={false}
-      pointerEvents="none"
-      showsHorizontalScrollIndicator={false}
-      onLayout={handleViewportLayout}
-    >
-      <Animated.View style={[{ flexDirection: 'row' }, scrollStyle]}>
-        <Segment onLayout={handleSegmentLayout} style={{ minWidth: viewport?.width }}>
-          <Text variant="label">{text}</Text>
-        </Segment>
-        <Segment aria-hidden>
-          <Text variant="label">{text}</Text>
-        </Segment>
-      </Animated.View>
-    </ScrollView>
+    <View style={{ marginLeft: -LEADING_FADE_WIDTH }}>
+      <ScrollView
+        horizontal
+        scrollEnabled={false}
+        pointerEvents="none"
+        showsHorizontalScrollIndicator={false}
+        onLayout={handleViewportLayout}
+      >
+        <Animated.View style={[{ flexDirection: 'row' }, scrollStyle]}>
+          <Segment onLayout={handleSegmentLayout} style={{ minWidth: viewport?.width }}>
+            <Text variant="label">{text}</Text>
+          </Segment>
+          <Segment aria-hidden>
+            <Text variant="label">{text}</Text>
+          </Segment>
+        </Animated.View>
+      </ScrollView>
+      <EdgeFades />
+    </View>
   );
 }
 
