@@ -39,5 +39,7 @@ function createProject(platform) {
 module.exports = {
   // The first test of a run includes compiling the app.
   testTimeout: 180_000,
+  // Each test file loads the whole app, and a worker keeps much of that memory.
+  workerIdleMemoryLimit: '1.5GB',
   projects: ['ios', 'android'].map(createProject),
 };
