@@ -1,10 +1,11 @@
 import type {
   CircleLayerSpecification,
+  LineLayerSpecification,
   RasterLayerSpecification,
   StyleSpecification,
   SymbolLayerSpecification,
 } from '@maplibre/maplibre-gl-style-spec';
-import type { FeatureCollection, Point } from 'geojson';
+import type { FeatureCollection, LineString, Point } from 'geojson';
 import type { ComponentType, ReactNode } from 'react';
 import type { Coordinate } from '../core/geography/coordinate';
 import type { LonLat } from './lonLat';
@@ -54,16 +55,18 @@ export interface RasterOverlayProps {
   beforeId: string;
 }
 
-export type PointLayer = (
-  Omit<CircleLayerSpecification, 'source'> | Omit<SymbolLayerSpecification, 'source'>
+export type FeatureLayer = (
+  | Omit<CircleLayerSpecification, 'source'>
+  | Omit<LineLayerSpecification, 'source'>
+  | Omit<SymbolLayerSpecification, 'source'>
 ) & { beforeId?: string };
 
-export interface PointOverlayProps {
+export interface FeatureOverlayProps {
   /** Names the source. It cannot change. */
   id: string;
   /** A press reports the `id` property of each feature that it hits. */
-  features: FeatureCollection<Point, { id: string }>;
-  layers: PointLayer[];
+  features: FeatureCollection<Point | LineString, { id: string }>;
+  layers: FeatureLayer[];
 }
 
 export interface BasemapUrls {
@@ -76,5 +79,5 @@ export interface MapService {
   loadBasemap(): Promise<BasemapUrls>;
   MapView: ComponentType<MapViewProps>;
   RasterOverlay: ComponentType<RasterOverlayProps>;
-  PointOverlay: ComponentType<PointOverlayProps>;
+  FeatureOverlay: ComponentType<FeatureOverlayProps>;
 }

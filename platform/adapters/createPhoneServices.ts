@@ -9,7 +9,7 @@ import { haptics } from './haptics';
 import { location } from './location';
 import { loadBasemap } from './map/loadBasemap';
 import { NativeMapView } from './map/NativeMapView';
-import { NativePointOverlay, NativeRasterOverlay } from './map/NativeOverlays';
+import { NativeFeatureOverlay, NativeRasterOverlay } from './map/NativeOverlays';
 import { NativePager } from './NativePager';
 import { createNotificationService } from './notifications';
 import { speech } from './speech';
@@ -37,7 +37,7 @@ export function createPhoneServices(apiUrl: string): Omit<PlatformServices, 'wid
       loadBasemap,
       MapView: NativeMapView,
       RasterOverlay: NativeRasterOverlay,
-      PointOverlay: NativePointOverlay,
+      FeatureOverlay: NativeFeatureOverlay,
     },
     timePicker,
     interceptBackButton,

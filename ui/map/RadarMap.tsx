@@ -15,6 +15,7 @@ import { MapControls } from './controls/MapControls';
 import { UserMarkerOverlay, WeatherMarkerOverlay } from './markers/MarkerOverlays';
 import { SelectionCallout } from './markers/SelectionCallout';
 import { useBookmarkMarkers, useWeatherMarkers } from './markers/useMarkers';
+import { RadarCoverageOverlay } from './radar/RadarCoverageOverlay';
 import { RadarOverlays } from './radar/RadarOverlays';
 
 /** The map with its overlays, controls and callout. `bottomInset` is the safe area that it covers. */
@@ -55,6 +56,7 @@ export function RadarMap({ bottomInset }: { bottomInset: number }): ReactElement
           onGestureStart={() => dispatch(releaseCamera())}
           onCameraIdle={setIdleCamera}
         >
+          <RadarCoverageOverlay />
           <RadarOverlays />
           <WeatherMarkerOverlay markers={weatherMarkers} />
           <UserMarkerOverlay bookmarkMarkers={bookmarkMarkers} />

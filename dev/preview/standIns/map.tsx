@@ -5,7 +5,7 @@ import 'maplibre-gl/dist/maplibre-gl.css';
 import { FileSource, PMTiles, Protocol } from 'pmtiles';
 import type { ReactElement } from 'react';
 import { BASEMAP_GLYPHS, BASEMAP_TILES } from '../../../assets/basemap/basemapAssets';
-import type { BasemapUrls, MapService, PointOverlayProps, RasterOverlayProps } from '../../../platform/map';
+import type { BasemapUrls, MapService, FeatureOverlayProps, RasterOverlayProps } from '../../../platform/map';
 import { PreviewMapView } from './PreviewMapView';
 
 const ARCHIVE_NAME = 'singapore';
@@ -41,7 +41,7 @@ function RasterOverlay({ id, imageUri, corners, paint, beforeId }: RasterOverlay
   );
 }
 
-function PointOverlay({ id, features, layers }: PointOverlayProps): ReactElement {
+function FeatureOverlay({ id, features, layers }: FeatureOverlayProps): ReactElement {
   return (
     <Source id={id} type="geojson" data={features}>
       {layers.map((layer) => (
@@ -51,4 +51,4 @@ function PointOverlay({ id, features, layers }: PointOverlayProps): ReactElement
   );
 }
 
-export const map: MapService = { loadBasemap, MapView: PreviewMapView, RasterOverlay, PointOverlay };
+export const map: MapService = { loadBasemap, MapView: PreviewMapView, RasterOverlay, FeatureOverlay };

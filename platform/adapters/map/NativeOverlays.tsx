@@ -1,6 +1,6 @@
 import { GeoJSONSource, ImageSource, Layer } from '@maplibre/maplibre-react-native';
 import type { ReactElement } from 'react';
-import type { PointOverlayProps, RasterOverlayProps } from '../../map';
+import type { FeatureOverlayProps, RasterOverlayProps } from '../../map';
 
 export function NativeRasterOverlay({
   id,
@@ -19,7 +19,7 @@ export function NativeRasterOverlay({
 /** A source is hit-tested only if it has a handler. The event then bubbles to the map with its features. */
 function enableHitTesting(): void {}
 
-export function NativePointOverlay({ id, features, layers }: PointOverlayProps): ReactElement {
+export function NativeFeatureOverlay({ id, features, layers }: FeatureOverlayProps): ReactElement {
   return (
     <GeoJSONSource id={id} data={features} onPress={enableHitTesting}>
       {layers.map((layer) => (

@@ -2,7 +2,7 @@ import { screen, within } from '@testing-library/react-native';
 import { MINUTE_MS } from '../../../core/time/durations';
 import { createRadarFrame, createRadarFrames, NOON_MS } from '../../factories/weather';
 import { advanceTime, changePhone, launchApp, pressControl } from '../support/launchApp';
-import { getMapProps, listVisibleRasters } from '../support/nativeMap';
+import { getMapProps, listFeatures, listVisibleRasters } from '../support/nativeMap';
 import { phone } from '../support/phone';
 
 function getRadarTitle() {
@@ -174,4 +174,16 @@ test('explains a missing shadow when there is no wind', async () => {
   await pressControl('+10 min rain shadow', 'switch');
 
   expect(screen.getByText('No shadow: the wind is calm or not reported.')).toBeOnTheScreen();
+});
+
+test("outlines the radar's coverage", async () => {
+  await launchApp();
+
+  expect(listFeatures('radar-coverage')[0].geometry.coordinates).toEqual([
+    [103.565, 1.475],
+    [104.13, 1.475],
+    [104.13, 1.156],
+    [103.565, 1.156],
+    [103.565, 1.475],
+  ]);
 });

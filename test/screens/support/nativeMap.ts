@@ -52,7 +52,7 @@ export function getLastCameraStop() {
   return turboModules.MLRNCameraModule.setStop.mock.lastCall?.[1];
 }
 
-export function listFeatures(sourceId: 'weather-markers' | 'user-markers') {
+export function listFeatures(sourceId: string) {
   return screen.UNSAFE_getAllByType(GeoJSONSource.type).find(({ props }) => props.id === sourceId).props.data
     .features;
 }

@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import { type AppTheme, THEMES } from '../../../theme/themes';
 import { createMapStyle } from '../../../ui/map/basemap/createMapStyle';
 import { createUserMarkerLayers, createWeatherMarkerLayers } from '../../../ui/map/markers/markerLayers';
+import { createCoverageOverlayProps } from '../../../ui/map/radar/radarCoverage';
 import { createRadarOverlayProps } from '../../../ui/map/radar/radarOverlayProps';
 import { createRadarFrame, NOON_MS } from '../../factories/weather';
 
@@ -33,7 +34,11 @@ function createOverlays(theme: AppTheme) {
     },
     layers: [
       ...rasters.map(({ id, paint, beforeId }) => ({ id, type: 'raster', source: id, paint, beforeId })),
-      ...[...createWeatherMarkerLayers(theme), ...createUserMarkerLayers(theme)].map((layer) => ({
+      ...[
+        ...createWeatherMarkerLayers(theme),
+        ...createUserMarkerLayers(theme),
+        ...createCoverageOverlayProps(frame.bounds, theme).layers,
+      ].map((layer) => ({
         ...layer,
         source: 'markers',
       })),

@@ -9,16 +9,16 @@ import { createMarkerFeatures } from './markerFeatures';
 import { createUserMarkerLayers, createWeatherMarkerLayers } from './markerLayers';
 
 export function WeatherMarkerOverlay({ markers }: { markers: Marker[] }): ReactElement {
-  const { PointOverlay } = useServices().map;
+  const { FeatureOverlay } = useServices().map;
   const theme = useTheme();
   const layers = useMemo(() => createWeatherMarkerLayers(theme), [theme]);
   const features = useMemo(() => createMarkerFeatures(markers, theme), [markers, theme]);
-  return <PointOverlay id="weather-markers" features={features} layers={layers} />;
+  return <FeatureOverlay id="weather-markers" features={features} layers={layers} />;
 }
 
 /** The bookmarks' pins, the GPS position and the pin of a long press. */
 export function UserMarkerOverlay({ bookmarkMarkers }: { bookmarkMarkers: Marker[] }): ReactElement {
-  const { PointOverlay } = useServices().map;
+  const { FeatureOverlay } = useServices().map;
   const theme = useTheme();
   const gpsPosition = useAppSelector(selectGpsPosition);
   const selection = useAppSelector(selectMapSelection);
@@ -35,5 +35,5 @@ export function UserMarkerOverlay({ bookmarkMarkers }: { bookmarkMarkers: Marker
     return createMarkerFeatures(markers, theme);
   }, [bookmarkMarkers, gpsPosition, selection, theme]);
 
-  return <PointOverlay id="user-markers" features={features} layers={layers} />;
+  return <FeatureOverlay id="user-markers" features={features} layers={layers} />;
 }

@@ -1,5 +1,5 @@
 import { convertToLonLat } from '../../../platform/lonLat';
-import type { PointOverlayProps } from '../../../platform/map';
+import type { FeatureOverlayProps } from '../../../platform/map';
 import { STALE_OPACITY } from '../../../theme/metrics';
 import type { AppTheme } from '../../../theme/themes';
 import { getMapImageId } from '../basemap/mapImageIds';
@@ -9,7 +9,7 @@ import type { MarkerAppearance } from './marker';
 export function createMarkerFeatures(
   markers: MarkerAppearance[],
   { scheme, colors }: AppTheme,
-): PointOverlayProps['features'] {
+): FeatureOverlayProps['features'] {
   return {
     type: 'FeatureCollection',
     features: markers.map((marker) => {

@@ -1,5 +1,5 @@
 import type { CircleLayerSpecification, SymbolLayerSpecification } from '@maplibre/maplibre-gl-style-spec';
-import type { PointLayer } from '../../../platform/map';
+import type { FeatureLayer } from '../../../platform/map';
 import type { AppTheme } from '../../../theme/themes';
 import { ANCHOR_IDS } from '../basemap/createMapStyle';
 import { interpolateByZoom, matchProperty } from '../basemap/expressions';
@@ -15,7 +15,7 @@ const LABEL: SymbolLayout = {
 };
 const OVERLAP: SymbolLayout = { 'icon-allow-overlap': true, 'text-allow-overlap': true };
 
-function createSymbolLayer(id: string, kind: MarkerKind, layout: SymbolLayout): PointLayer {
+function createSymbolLayer(id: string, kind: MarkerKind, layout: SymbolLayout): FeatureLayer {
   return {
     id,
     type: 'symbol',
@@ -29,11 +29,11 @@ function createCircleLayer(
   id: string,
   kind: MarkerKind,
   paint: CircleLayerSpecification['paint'],
-): PointLayer {
+): FeatureLayer {
   return { id, type: 'circle', filter: matchProperty('kind', kind), paint };
 }
 
-function anchorLayers(beforeId: string, layers: PointLayer[]): PointLayer[] {
+function anchorLayers(beforeId: string, layers: FeatureLayer[]): FeatureLayer[] {
   return layers.map((layer) => ({ ...layer, beforeId }));
 }
 
@@ -57,7 +57,7 @@ const REGION_LAYERS = anchorLayers(ANCHOR_IDS.regionCards, [
   }),
 ]);
 
-export function createWeatherMarkerLayers({ colors }: AppTheme): PointLayer[] {
+export function createWeatherMarkerLayers({ colors }: AppTheme): FeatureLayer[] {
   const stationLayers = anchorLayers(ANCHOR_IDS.weatherMarkers, [
     createCircleLayer('station-dots', 'dot', {
       'circle-radius': interpolateByZoom([9, 2.5], [12, 5]),
@@ -101,7 +101,7 @@ export function createWeatherMarkerLayers({ colors }: AppTheme): PointLayer[] {
   return [...stationLayers, ...REGION_LAYERS];
 }
 
-export function createUserMarkerLayers({ colors }: AppTheme): PointLayer[] {
+export function createUserMarkerLayers({ colors }: AppTheme): FeatureLayer[] {
   // The dot goes under the stations' values. Its halo is wider than a bubble, so it always shows.
   const positionLayers = anchorLayers(ANCHOR_IDS.gpsPosition, [
     createCircleLayer('position-halo', 'position', {

@@ -18,9 +18,9 @@ interface RadarScene {
   getFileUri: (fileName: string) => string;
 }
 
-function getCorners(
+export function getCorners(
   [south, west, north, east]: Bounds,
-  { dx, dy }: MotionVector,
+  { dx, dy }: MotionVector = { dx: 0, dy: 0 },
 ): RasterOverlayProps['corners'] {
   const offset = { eastKm: dx / METERS_PER_KM, northKm: dy / METERS_PER_KM };
   const getCorner = (lat: number, lon: number): LonLat =>
@@ -51,7 +51,7 @@ export function createRadarOverlayProps({
     const frameOverlay = {
       id: `radar-${frame.timeMs}-${frame.fileName}`,
       imageUri,
-      corners: getCorners(frame.bounds, { dx: 0, dy: 0 }),
+      corners: getCorners(frame.bounds),
       paint: createPaint(FRAME_OPACITY),
       beforeId: ANCHOR_IDS.radar,
     };
