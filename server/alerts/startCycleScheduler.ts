@@ -3,6 +3,7 @@ import { Logger, parseCronItems, run } from 'graphile-worker';
 import { z } from 'zod';
 import { CYCLE_INTERVAL_MS } from '../../core/alerts/cycle';
 import { MINUTE_MS } from '../../core/time/durations';
+import { createPool } from '../database/createPool';
 
 export const CYCLE_TASK_NAME = 'runAlertCycle';
 
@@ -44,8 +45,10 @@ export async function startCycleScheduler({
     runningCycles.add(cycle);
   }
 
+  // graphile-worker's own pool loses its error listeners while its connections are still closing.
+  const pgPool = createPool({ connectionString: databaseUrl }, logger);
   const runner = await run({
-    connectionString: databaseUrl,
+    pgPool,
     taskList: { [CYCLE_TASK_NAME]: startCycle },
     parsedCronItems: parseCronItems([
       {
@@ -63,7 +66,7 @@ export async function startCycleScheduler({
     async stop() {
       abortController.abort();
       await runner.stop();
-      await Promise.all(runningCycles);
+      await Promise.all([...runningCycles, pgPool.end()]);
     },
   };
 }

@@ -1,7 +1,8 @@
 import createError from '@fastify/error';
 import type { FastifyBaseLogger } from 'fastify';
-import { Pool, type PoolClient, type QueryResultRow, TypeOverrides, types } from 'pg';
+import { type Pool, type PoolClient, type PoolConfig, type QueryResultRow, TypeOverrides, types } from 'pg';
 import { SECOND_MS } from '../../core/time/durations';
+import { createPool } from './createPool';
 
 const DatabaseUnavailableError = createError('DATABASE_UNAVAILABLE', 'The database is unavailable', 503);
 
@@ -27,29 +28,23 @@ function createQueryable(connection: Pool | PoolClient): Queryable {
   };
 }
 
-function createPool(databaseUrl: string, logger: FastifyBaseLogger): Pool {
+function createPoolConfig(databaseUrl: string): PoolConfig {
   // Every bigint is a key, a counter or epoch milliseconds, all far below 2^53.
   const typeParsers = new TypeOverrides();
   typeParsers.setTypeParser(types.builtins.INT8, Number);
 
-  const pool = new Pool({
+  return {
     connectionString: databaseUrl,
     types: typeParsers,
     connectionTimeoutMillis: 5 * SECOND_MS,
     query_timeout: 15 * SECOND_MS,
     // Releases the row locks of a server that stops responding in a transaction.
     idle_in_transaction_session_timeout: 30 * SECOND_MS,
-  });
-  // Without both listeners, a lost connection is an uncaught exception.
-  pool.on('error', () => logger.debug('Removed a lost connection from the database pool'));
-  pool.on('connect', (client) => {
-    client.on('error', ({ message }) => logger.warn({ reason: message }, 'Database connection lost'));
-  });
-  return pool;
+  };
 }
 
 export function createDatabase(databaseUrl: string, logger: FastifyBaseLogger): Database {
-  const pool = createPool(databaseUrl, logger);
+  const pool = createPool(createPoolConfig(databaseUrl), logger);
   return {
     ...createQueryable(pool),
     async runTransaction(operation) {
